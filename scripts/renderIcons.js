@@ -1,0 +1,41 @@
+/** Renders the app icons and the splash image from assets/mark.svg. Run `npm run icons`. */
+const { chromium } = require('@playwright/test');
+const { execSync } = require('node:child_process');
+const { readFileSync } = require('node:fs');
+
+const IMAGE_SIZE = 1024;
+
+/** Android masks an adaptive icon to any shape that contains the central 66 of its 108 dp. */
+const ADAPTIVE_MARK_WIDTH = '52%';
+
+const IMAGES = [
+  // The App Store rejects an icon with an alpha channel.
+  { fileName: 'icon.png', markWidth: '74%', background: '#121318' },
+  { fileName: 'adaptive-icon.png', markWidth: ADAPTIVE_MARK_WIDTH },
+  {
+    fileName: 'monochrome-icon.png',
+    markWidth: ADAPTIVE_MARK_WIDTH,
+    filter: 'brightness(0) invert(1)',
+  },
+  { fileName: 'splash-icon.png', markWidth: '86%' },
+];
+
+async function renderIcons() {
+  const mark = readFileSync('assets/mark.svg', 'utf8');
+  const executablePath = execSync('command -v chromium', { encoding: 'utf8' }).trim();
+  const browser = await chromium.launch({ executablePath });
+  const page = await browser.newPage({ viewport: { width: IMAGE_SIZE, height: IMAGE_SIZE } });
+
+  for (const { fileName, markWidth, background = 'transparent', filter = 'none' } of IMAGES) {
+    await page.setContent(`
+      <style>
+        body { margin: 0; height: 100vh; display: grid; place-items: center; background: ${background} }
+        svg { width: ${markWidth}; filter: ${filter} }
+      </style>
+      ${mark}`);
+    await page.screenshot({ path: `assets/${fileName}`, omitBackground: true });
+  }
+  await browser.close();
+}
+
+renderIcons();
