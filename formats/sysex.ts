@@ -1,4 +1,6 @@
-import { MAX_STEP_COUNT, PATTERN_COUNT } from '@/domain/pattern';
+import { PATTERN_COUNT } from '@/domain/pattern';
+
+import { findBlockFault } from './patternBlock';
 
 export const SYSEX_START = 0xf0;
 export const SYSEX_END = 0xf7;
@@ -26,13 +28,11 @@ const REPLY_COMMANDS = {
 
 const SLOTS_PER_GROUP = 16;
 const ADDRESS_LENGTH = 2;
-const BLOCK_LENGTH = PATTERN_MESSAGE_LENGTH - HEADER.length - ADDRESS_LENGTH - 2;
-const STEP_COUNT_OFFSET = 100;
-const MAX_NIBBLE = 0x0f;
 
 const CONFIGURATION_LENGTH = 10;
 const INPUT_CHANNEL_OFFSET = 1;
 const ACCENT_THRESHOLD_OFFSET = 9;
+const MAX_CHANNEL_INDEX = 15;
 
 export interface PatternMessage {
   readonly patternIndex: number;
@@ -76,8 +76,9 @@ export function encodePatternRequest(patternIndex: number): Uint8Array {
 
 /** Throws if `block` is invalid: a status byte inside it would frame an arbitrary command. */
 export function encodePatternMessage(patternIndex: number, block: Uint8Array): Uint8Array {
-  if (!isValidBlock(block)) {
-    throw new RangeError(`block for patternIndex ${patternIndex} is not a valid pattern block`);
+  const fault = findBlockFault(block);
+  if (fault !== null) {
+    throw new RangeError(`Cannot send block to patternIndex ${patternIndex}: ${fault}`);
   }
   return encodeRequest('writePattern', [...encodeAddress(patternIndex), ...block]);
 }
@@ -140,7 +141,7 @@ function decodeFirmware(data: Uint8Array): Reply {
 }
 
 function decodeConfiguration(data: Uint8Array): Reply {
-  if (data.length < CONFIGURATION_LENGTH || data[INPUT_CHANNEL_OFFSET] > MAX_NIBBLE) {
+  if (data.length < CONFIGURATION_LENGTH || data[INPUT_CHANNEL_OFFSET] > MAX_CHANNEL_INDEX) {
     return MALFORMED_REPLY;
   }
   return {
@@ -154,17 +155,7 @@ function decodePattern(data: Uint8Array): Reply {
   const [group, slot] = data;
   const patternIndex = group * SLOTS_PER_GROUP + slot;
   const block = new Uint8Array(data.subarray(ADDRESS_LENGTH));
-  const isValid = slot < SLOTS_PER_GROUP && patternIndex < PATTERN_COUNT && isValidBlock(block);
+  const isValid =
+    slot < SLOTS_PER_GROUP && patternIndex < PATTERN_COUNT && findBlockFault(block) === null;
   return isValid ? { type: 'pattern', patternIndex, block } : MALFORMED_REPLY;
-}
-
-/** The protocol has no checksum, so length, nibble range and step count are checked instead. */
-function isValidBlock(block: Uint8Array): boolean {
-  const stepCount = (block[STEP_COUNT_OFFSET] << 4) | block[STEP_COUNT_OFFSET + 1];
-  return (
-    block.length === BLOCK_LENGTH &&
-    block.every((byte) => byte <= MAX_NIBBLE) &&
-    stepCount >= 1 &&
-    stepCount <= MAX_STEP_COUNT
-  );
 }
