@@ -1,0 +1,5 @@
+/** The part of AsyncStorage that settings use. */
+export interface SettingsStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}
