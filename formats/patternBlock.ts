@@ -1,8 +1,6 @@
 import {
-  CLEARED_STEP,
   DEFAULT_TEMPO,
   getPatternAddress,
-  isNoteStep,
   MAX_STEP_COUNT,
   type Pattern,
   type Pitch,
@@ -32,15 +30,17 @@ const UPPER_C_FLAG = 0x80;
 const PITCH_VALUE_BASE = 12;
 
 const STEP_INDICES = Array.from({ length: MAX_STEP_COUNT }, (_, stepIndex) => stepIndex);
+const PITCH_BY_VALUE = Array.from({ length: 256 }, (_, value) => decodePitch(value));
 
 /** Returns what is wrong with `block` as a lower-case phrase, or null if it is valid. */
 export function findBlockFault(block: Uint8Array): string | null {
   if (block.length !== PATTERN_BLOCK_LENGTH) {
     return `it has ${block.length} bytes instead of ${PATTERN_BLOCK_LENGTH}`;
   }
-  const invalidOffset = block.findIndex((byte) => byte > MAX_NIBBLE);
-  if (invalidOffset !== -1) {
-    return `byte ${invalidOffset} is ${block[invalidOffset]}, above the limit of ${MAX_NIBBLE}`;
+  for (let offset = 0; offset < PATTERN_BLOCK_LENGTH; offset++) {
+    if (block[offset] > MAX_NIBBLE) {
+      return `byte ${offset} is ${block[offset]}, above the limit of ${MAX_NIBBLE}`;
+    }
   }
   const stepCount = readValue(block, OFFSETS.stepCount);
   if (stepCount < 1 || stepCount > MAX_STEP_COUNT) {
@@ -58,27 +58,25 @@ export function decodePatternBlock(block: Uint8Array, patternIndex: number): Pat
 
   const gateMask = readMask(block, OFFSETS.gateMask);
   const restMask = readMask(block, OFFSETS.restMask);
-  const gates = STEP_INDICES.map((stepIndex): Step => ({
-    ...CLEARED_STEP,
-    rest: isBitSet(restMask, stepIndex),
-    tie: !isBitSet(gateMask, stepIndex),
-  }));
-
-  const notes = getPoolIndices(gates).map((poolIndex, stepIndex): Step => {
+  const notes = getPoolIndices(gateMask, restMask).map((poolIndex, stepIndex): Step => {
     const entryOffset = poolIndex * BYTES_PER_VALUE;
-    const { pitch, octave } = decodePitch(readValue(block, OFFSETS.pitchPool + entryOffset));
+    const { pitch, octave } = PITCH_BY_VALUE[readValue(block, OFFSETS.pitchPool + entryOffset)];
     return {
       pitch,
       octave,
-      rest: gates[stepIndex].rest,
-      tie: gates[stepIndex].tie,
+      rest: isBitSet(restMask, stepIndex),
+      tie: !isBitSet(gateMask, stepIndex),
       accent: readValue(block, OFFSETS.accentPool + entryOffset) !== 0,
       slide: readValue(block, OFFSETS.slidePool + entryOffset) !== 0,
     };
   });
 
+  // Object spread is avoided here and above: it makes decoding several times slower.
+  const { group, section, slot } = getPatternAddress(patternIndex);
   return {
-    ...getPatternAddress(patternIndex),
+    group,
+    section,
+    slot,
     steps: readValue(block, OFFSETS.stepCount),
     triplet: readValue(block, OFFSETS.triplet) !== 0,
     tempo: DEFAULT_TEMPO,
@@ -93,16 +91,14 @@ export function encodePatternBlock(pattern: Pattern): Uint8Array {
   if (pattern.sourceBlock) return new Uint8Array(pattern.sourceBlock);
 
   const block = new Uint8Array(PATTERN_BLOCK_LENGTH);
-  let gateMask = 0;
-  let restMask = 0;
-  getPoolIndices(pattern.notes).forEach((poolIndex, stepIndex) => {
+  const gateMask = createMask(pattern.notes, (step) => !step.tie);
+  const restMask = createMask(pattern.notes, (step) => step.rest);
+  getPoolIndices(gateMask, restMask).forEach((poolIndex, stepIndex) => {
     const step = pattern.notes[stepIndex];
     const entryOffset = poolIndex * BYTES_PER_VALUE;
     writeValue(block, OFFSETS.pitchPool + entryOffset, encodePitch(step));
     writeValue(block, OFFSETS.accentPool + entryOffset, Number(step.accent));
     writeValue(block, OFFSETS.slidePool + entryOffset, Number(step.slide));
-    if (!step.tie) gateMask |= 1 << stepIndex;
-    if (step.rest) restMask |= 1 << stepIndex;
   });
   writeValue(block, OFFSETS.marker, pattern.marker);
   writeValue(block, OFFSETS.triplet, Number(pattern.triplet));
@@ -120,10 +116,13 @@ export function areBlocksEqual(first: Uint8Array, second: Uint8Array): boolean {
  * Returns each step's index into the pitch, accent and slide pools. The device plays entry k on
  * the k-th note step. Rests and ties take the remaining entries in order, so no entry is lost.
  */
-function getPoolIndices(steps: readonly Step[]): number[] {
+function getPoolIndices(gateMask: number, restMask: number): number[] {
+  const noteMask = gateMask & ~restMask;
   let nextNoteIndex = 0;
-  let nextUnplayedIndex = steps.filter(isNoteStep).length;
-  return steps.map((step) => (isNoteStep(step) ? nextNoteIndex++ : nextUnplayedIndex++));
+  let nextUnplayedIndex = STEP_INDICES.filter((stepIndex) => isBitSet(noteMask, stepIndex)).length;
+  return STEP_INDICES.map((stepIndex) =>
+    isBitSet(noteMask, stepIndex) ? nextNoteIndex++ : nextUnplayedIndex++,
+  );
 }
 
 function decodePitch(value: number): Pitch {
@@ -155,6 +154,10 @@ function readMask(block: Uint8Array, offset: number): number {
 function writeMask(block: Uint8Array, offset: number, mask: number): void {
   writeValue(block, offset, mask & 0xff);
   writeValue(block, offset + BYTES_PER_VALUE, mask >> 8);
+}
+
+function createMask(steps: readonly Step[], predicate: (step: Step) => boolean): number {
+  return steps.reduce((mask, step, stepIndex) => mask | (Number(predicate(step)) << stepIndex), 0);
 }
 
 function isBitSet(mask: number, bitIndex: number): boolean {
