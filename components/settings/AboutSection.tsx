@@ -11,7 +11,7 @@ import { LicensesSheet } from './LicensesSheet';
 import { SettingsSection } from './SettingsSection';
 
 export function AboutSection(): ReactElement {
-  const { openSheet } = useSheets();
+  const { showSheet } = useSheets();
   return (
     <View style={styles.about}>
       <SettingsSection title="About">
@@ -28,7 +28,7 @@ export function AboutSection(): ReactElement {
         <ListRow
           title="Open-source licences"
           hasChevron
-          onPress={() => openSheet(<LicensesSheet />)}
+          onPress={() => showSheet(<LicensesSheet />)}
         />
       </SettingsSection>
       <AppText variant="caption" color="textSecondary" style={styles.disclaimer}>

@@ -14,6 +14,7 @@ import { useSetting } from './useSetting';
 export function MidiSection(): ReactElement {
   const updateSettings = useSettingsStore((state) => state.updateSettings);
   const deviceChannel = useDeviceStore((state) => state.identity?.inputChannel ?? null);
+  const adoptDeviceChannel = useDeviceStore((state) => state.adoptDeviceChannel);
   const [midiChannel] = useSetting('midiChannel');
   const [isMidiChannelUserSet] = useSetting('isMidiChannelUserSet');
   const [liveSend, setLiveSend] = useSetting('liveSend');
@@ -24,8 +25,8 @@ export function MidiSection(): ReactElement {
   }
 
   function setFollowsDevice(followsDevice: boolean): void {
-    if (!followsDevice) setChannel(midiChannel);
-    else updateSettings({ midiChannel: deviceChannel ?? midiChannel, isMidiChannelUserSet: false });
+    updateSettings({ isMidiChannelUserSet: !followsDevice });
+    if (followsDevice) adoptDeviceChannel();
   }
 
   return (
