@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { ListGroup } from '@/components/ui/ListGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { useDeviceStore } from '@/hooks/useStores';
+
+import { ActionRow } from './ActionRow';
+
+interface BankMenuSheetProps {
+  readonly bankName: string;
+  readonly onOpen: () => void;
+  readonly onSend: () => void;
+  readonly onRename: () => void;
+  readonly onCreate: () => void;
+  readonly onDelete: () => void;
+}
+
+export function BankMenuSheet({
+  bankName,
+  onOpen,
+  onSend,
+  onRename,
+  onCreate,
+  onDelete,
+}: BankMenuSheetProps): ReactElement {
+  const isBusy = useDeviceStore((state) => state.status === 'busy');
+  return (
+    <Sheet title={bankName}>
+      <ListGroup>
+        <ActionRow icon="edit-3" title="Open in editor" onPress={onOpen} />
+        <ActionRow icon="upload" title="Send bank to device" disabled={isBusy} onPress={onSend} />
+        <ActionRow icon="type" title="Rename bank" onPress={onRename} />
+        <ActionRow icon="plus" title="New bank" disabled={isBusy} onPress={onCreate} />
+        <ActionRow
+          icon="trash-2"
+          title="Delete bank"
+          isDestructive
+          disabled={isBusy}
+          onPress={onDelete}
+        />
+      </ListGroup>
+    </Sheet>
+  );
+}

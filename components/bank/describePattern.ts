@@ -1,0 +1,32 @@
+import {
+  isClearedPattern,
+  isNoteStep,
+  isSilentPattern,
+  MAX_STEP_COUNT,
+  type Pattern,
+} from '@/domain/pattern';
+
+function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** True if the slot holds nothing that the user made. */
+export function isUnusedPattern(pattern: Pattern): boolean {
+  return isClearedPattern(pattern) || !pattern.notes.some(isNoteStep);
+}
+
+/** Returns for example "9 notes, 12 triplet steps". */
+export function describePattern(pattern: Pattern): string {
+  const stepsText = formatCount(pattern.steps, pattern.triplet ? 'triplet step' : 'step');
+  if (isClearedPattern(pattern)) return `Cleared, ${stepsText}`;
+  if (isSilentPattern(pattern)) return `Silent, ${stepsText}`;
+  const noteCount = pattern.notes.slice(0, pattern.steps).filter(isNoteStep).length;
+  return `${formatCount(noteCount, 'note')}, ${stepsText}`;
+}
+
+/** Returns the one fact that a mini-roll does not make plain, or null. */
+export function getPatternBadge(pattern: Pattern): string | null {
+  if (isSilentPattern(pattern)) return 'silent';
+  if (pattern.triplet) return 'triplet';
+  return pattern.steps < MAX_STEP_COUNT ? formatCount(pattern.steps, 'step') : null;
+}

@@ -1,0 +1,71 @@
+import type { ExportSource } from '@/components/bank/exportSource';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import type { Bank } from '@/domain/bank';
+import { useSheets } from '@/hooks/useSheets';
+import { useServices, useStores } from '@/hooks/useStores';
+import { TransferCancelledError } from '@/services/device/errors';
+import { adoptSavedTempos } from '@/services/files/compareBanks';
+import {
+  createExportedFile,
+  type ExportRequest,
+  type NamedContent,
+  nameDeviceContent,
+} from '@/services/files/createExportedFile';
+
+import { useExclusiveTask } from './useExclusiveTask';
+
+type ExportBank = (request: ExportRequest, bank: Bank, source: ExportSource) => void;
+
+/** Returns a function that exports `bank` or the device, and offers `bank` if the read fails. */
+export function useBankExport(): ExportBank {
+  const { fileExchange } = useServices();
+  const { deviceStore, settingsStore, toastStore } = useStores();
+  const { showSheet } = useSheets();
+  const runExclusively = useExclusiveTask();
+
+  async function shareContent(request: ExportRequest, content: NamedContent): Promise<void> {
+    const { midiChannel, unaccentedVelocity } = settingsStore.getState().settings;
+    const file = createExportedFile(request, content, { midiChannel, unaccentedVelocity });
+    try {
+      await fileExchange.shareFile(file);
+    } catch {
+      toastStore.getState().showToast({
+        tone: 'error',
+        message: 'Could not export the file',
+        detail: 'Check your free storage and try again.',
+      });
+    }
+  }
+
+  async function exportDevice(request: ExportRequest, bank: Bank): Promise<void> {
+    await deviceStore
+      .getState()
+      .readDeviceBank()
+      .then(
+        (content) =>
+          shareContent(request, nameDeviceContent(adoptSavedTempos(content, bank), new Date())),
+        (error: unknown) => {
+          if (!(error instanceof TransferCancelledError)) offerSavedBank(request, bank);
+        },
+      );
+  }
+
+  function offerSavedBank(request: ExportRequest, bank: Bank): void {
+    showSheet(
+      <ConfirmSheet
+        title="Device did not answer. Nothing was changed."
+        message={`Export from the saved bank “${bank.name}” instead? It may differ from the patterns on the TD-3.`}
+        confirmTitle="Export saved bank"
+        onConfirm={() => exportBank(request, bank, 'savedBank')}
+      />,
+    );
+  }
+
+  function exportBank(request: ExportRequest, bank: Bank, source: ExportSource): void {
+    void runExclusively(() =>
+      source === 'device' ? exportDevice(request, bank) : shareContent(request, bank),
+    );
+  }
+
+  return exportBank;
+}

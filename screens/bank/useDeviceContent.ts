@@ -1,0 +1,67 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import type { BankContent } from '@/domain/bank';
+import { useDeviceStore, useStores } from '@/hooks/useStores';
+import type { Unsubscribe } from '@/services/Unsubscribe';
+import type { DeviceStore } from '@/stores/deviceStore';
+
+import { useFocusedEditorStore } from './useFocusedEditorStore';
+
+export type DeviceContent =
+  | { readonly status: 'unknown' | 'reading' }
+  | { readonly status: 'read'; readonly content: BankContent };
+
+const UNKNOWN: DeviceContent = { status: 'unknown' };
+
+/** Reads the device once it is idle, and again after each transfer that may have written to it. */
+function watchDeviceContent(
+  deviceStore: DeviceStore,
+  onChange: (deviceContent: DeviceContent) => void,
+): Unsubscribe {
+  let isStale = true;
+  let isReading = false;
+  let isSubscribed = true;
+
+  async function readIfStale(): Promise<void> {
+    const { status, progress, readDeviceBank } = deviceStore.getState();
+    if (progress !== null && progress.kind !== 'read') isStale = true;
+    if (!isStale || status !== 'connected') return;
+
+    isStale = false;
+    isReading = true;
+    onChange({ status: 'reading' });
+    // The user did not ask for this read, so only the device's status reports a failure.
+    const content = await readDeviceBank().catch(() => null);
+    isReading = false;
+    if (isSubscribed) onChange(content ? { status: 'read', content } : UNKNOWN);
+  }
+
+  const unsubscribe = deviceStore.subscribe(() => void readIfStale());
+  void readIfStale();
+  return () => {
+    isSubscribed = false;
+    unsubscribe();
+    // A read locks the editor, which the user may be about to use.
+    if (isReading) deviceStore.getState().cancelTransfer();
+    onChange(UNKNOWN);
+  };
+}
+
+/** Returns what the connected device holds. It is read only while this tab is focused. */
+export function useDeviceContent(): DeviceContent {
+  const { deviceStore } = useStores();
+  const isFocused = useIsFocused();
+  const identity = useDeviceStore((state) => state.identity);
+  const isLiveSendEnabled = useDeviceStore((state) => state.isLiveSendEnabled);
+  // Live send changes the device without a transfer.
+  const liveEdit = useFocusedEditorStore((state) => (isLiveSendEnabled ? state.lastEdit : null));
+  const [deviceContent, setDeviceContent] = useState(UNKNOWN);
+
+  useEffect(() => {
+    if (!isFocused || identity === null) return undefined;
+    return watchDeviceContent(deviceStore, setDeviceContent);
+  }, [deviceStore, isFocused, identity, liveEdit]);
+
+  return deviceContent;
+}
