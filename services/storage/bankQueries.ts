@@ -7,12 +7,12 @@ import {
   encodePatternColumns,
   hashBlock,
   PATTERN_COLUMNS,
+  PATTERN_ROW_COLUMNS,
   type PatternRow,
 } from './patternRow';
 import type { SqlDatabase } from './SqlDatabase';
 
 const METADATA_COLUMNS = 'id, name, source, created_at AS createdAt, updated_at AS updatedAt';
-const PATTERN_ROW_COLUMNS = 'pattern_index, block, is_source_block, tempo';
 const MOST_RECENT_FIRST = 'ORDER BY updated_at DESC, banks.rowid DESC';
 
 export async function selectSummaries(

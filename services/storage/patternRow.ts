@@ -1,6 +1,7 @@
 import { getPatternIndex, isClearedPattern, type Pattern } from '@/domain/pattern';
 import { decodePatternBlock, encodePatternBlock } from '@/formats/patternBlock';
 
+import { decodeHex } from './decodeHex';
 import type { SqlValue } from './SqlDatabase';
 
 const FNV_OFFSET_BASIS = 0x811c9dc5;
@@ -8,10 +9,13 @@ const FNV_PRIME = 0x01000193;
 
 export interface PatternRow {
   readonly pattern_index: number;
-  readonly block: Uint8Array;
+  readonly block_hex: string;
   readonly is_source_block: number;
   readonly tempo: number;
 }
+
+/** The select list of a `PatternRow`. */
+export const PATTERN_ROW_COLUMNS = 'pattern_index, hex(block) AS block_hex, is_source_block, tempo';
 
 /** The columns that `encodePatternColumns` fills, in its order. */
 export const PATTERN_COLUMNS = 'block, is_source_block, tempo, block_hash, is_cleared';
@@ -28,7 +32,10 @@ export function encodePatternColumns(pattern: Pattern): SqlValue[] {
 }
 
 export function decodePatternRow(row: PatternRow): Pattern {
-  const { sourceBlock, ...fields } = decodePatternBlock(row.block, row.pattern_index);
+  const { sourceBlock, ...fields } = decodePatternBlock(
+    decodeHex(row.block_hex),
+    row.pattern_index,
+  );
   const pattern = { ...fields, tempo: row.tempo };
   return row.is_source_block ? { ...pattern, sourceBlock } : pattern;
 }

@@ -1,12 +1,13 @@
 import { PATTERN_BLOCK_LENGTH } from '@/formats/patternBlock';
 import type { EditorSelection, SendRecord } from '@/services/BankRepository';
 
+import { decodeHex } from './decodeHex';
 import type { SqlDatabase } from './SqlDatabase';
 
 interface SendRecordRow {
   readonly backup_bank_id: string;
   readonly bank_name: string;
-  readonly target_blocks: Uint8Array;
+  readonly target_blocks_hex: string;
 }
 
 export function selectSelection(database: SqlDatabase): Promise<EditorSelection | null> {
@@ -28,14 +29,15 @@ export async function replaceSelection(
 
 export async function selectSendRecord(database: SqlDatabase): Promise<SendRecord | null> {
   const row = await database.getFirstAsync<SendRecordRow>(
-    'SELECT backup_bank_id, bank_name, target_blocks FROM send_record',
+    'SELECT backup_bank_id, bank_name, hex(target_blocks) AS target_blocks_hex FROM send_record',
     [],
   );
   if (row === null) return null;
 
-  const blockCount = row.target_blocks.length / PATTERN_BLOCK_LENGTH;
+  const bytes = decodeHex(row.target_blocks_hex);
+  const blockCount = bytes.length / PATTERN_BLOCK_LENGTH;
   const targetBlocks = Array.from({ length: blockCount }, (_, index) =>
-    row.target_blocks.slice(index * PATTERN_BLOCK_LENGTH, (index + 1) * PATTERN_BLOCK_LENGTH),
+    bytes.slice(index * PATTERN_BLOCK_LENGTH, (index + 1) * PATTERN_BLOCK_LENGTH),
   );
   return { backupBankId: row.backup_bank_id, bankName: row.bank_name, targetBlocks };
 }

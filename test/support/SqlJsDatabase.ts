@@ -1,6 +1,6 @@
-import type { SqlDatabase, SqlValue } from '@/services/storage/SqlDatabase';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
-const initSqlJs = require('sql.js/dist/sql-wasm-inline.js');
+import type { SqlDatabase, SqlValue } from '@/services/storage/SqlDatabase';
 
 /** expo-sqlite's async API on sql.js, the WebAssembly build of SQLite. */
 export class SqlJsDatabase implements SqlDatabase {
