@@ -1,0 +1,102 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BankToolbar } from '@/components/bank/BankToolbar';
+import { ExportSourceLabel } from '@/components/bank/ExportSourceLabel';
+import { SavedBanksSheet } from '@/components/bank/SavedBanksSheet';
+import { ScrollingPatternGrid } from '@/components/bank/ScrollingPatternGrid';
+import { TransferProgress } from '@/components/device/TransferProgress';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { SPACING } from '@/constants/layout';
+import { useSheets } from '@/hooks/useSheets';
+import { useBankListStore, useDeviceStore } from '@/hooks/useStores';
+import { findDifferingIndexes } from '@/services/files/compareBanks';
+
+import { useBankExport } from './useBankExport';
+import { useBankImport } from './useBankImport';
+import { useBankMenu } from './useBankMenu';
+import { useDeviceContent } from './useDeviceContent';
+import { useFocusedEditorStore } from './useFocusedEditorStore';
+import { useOpenInEditor } from './useOpenInEditor';
+import { usePatternMenu } from './usePatternMenu';
+
+export function BankScreen(): ReactElement {
+  const viewedBank = useBankListStore((state) => state.viewedBank);
+  const workingBank = useFocusedEditorStore((state) => state.bank);
+  const openIndex = useFocusedEditorStore((state) => state.patternIndex);
+  const bank = viewedBank ?? workingBank;
+  const isWorkingBank = viewedBank === null;
+
+  const isConnected = useDeviceStore((state) => state.identity !== null);
+  const isBusy = useDeviceStore((state) => state.status === 'busy');
+  const [prefersDevice, setPrefersDevice] = useState(true);
+  const exportSource = isConnected && prefersDevice ? 'device' : 'savedBank';
+
+  const device = useDeviceContent();
+  const isComparing = device.status === 'reading';
+  const differingIndexes = useMemo(
+    () => (device.status === 'read' ? findDifferingIndexes(bank, device.content) : null),
+    [bank, device],
+  );
+
+  const { showSheet } = useSheets();
+  const importBank = useBankImport();
+  const exportBank = useBankExport();
+  const openInEditor = useOpenInEditor();
+  const showBankMenu = useBankMenu(bank);
+  const showPatternMenu = usePatternMenu({ bank, isWorkingBank, exportSource, differingIndexes });
+
+  return (
+    <Screen
+      title={bank.name}
+      headerAction={
+        <View style={styles.headerActions}>
+          <IconButton
+            icon="folder"
+            label="Switch bank"
+            onPress={() => showSheet(<SavedBanksSheet />)}
+          />
+          <IconButton icon="more-horizontal" label="Bank actions" onPress={showBankMenu} />
+        </View>
+      }
+    >
+      <BankToolbar
+        sourceLabel={
+          <ExportSourceLabel
+            source={exportSource}
+            onToggle={isConnected ? () => setPrefersDevice(!prefersDevice) : null}
+            differenceCount={differingIndexes?.length ?? null}
+            isComparing={isComparing}
+          />
+        }
+        onOpen={isWorkingBank ? null : () => void openInEditor(bank.id)}
+        isExportDisabled={isBusy && exportSource === 'device'}
+        onImport={importBank}
+        onExportSqs={() => exportBank({ kind: 'bankSqs' }, bank, exportSource)}
+        onExportMidi={() => exportBank({ kind: 'bankMidi' }, bank, exportSource)}
+      />
+      <View style={styles.overview}>
+        <ScrollingPatternGrid
+          patterns={bank.patterns}
+          selectedIndex={isWorkingBank ? openIndex : null}
+          differingIndexes={differingIndexes}
+          onPatternPress={showPatternMenu}
+        />
+        <View style={styles.progress}>{!isComparing && <TransferProgress />}</View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  headerActions: { flexDirection: 'row', marginRight: -SPACING.xs },
+  overview: { flex: 1 },
+  progress: {
+    position: 'absolute',
+    right: SPACING.lg,
+    bottom: SPACING.lg,
+    left: SPACING.lg,
+    pointerEvents: 'box-none',
+  },
+});
