@@ -1,8 +1,8 @@
 import type { Bank, BankSummary } from '@/domain/bank';
-import { isClearedPattern } from '@/domain/pattern';
 import { areBlocksEqual, encodePatternBlock } from '@/formats/patternBlock';
+import { summarizeBank } from '@/services/storage/bankSummaries';
 
-import { decodeSummary, encodeSummary, getMetadata, type SummaryRecord } from './bankRecord';
+import { decodeSummary, encodeSummary, type SummaryRecord } from './bankRecord';
 import type { SharedFiles } from './SharedFiles';
 
 /** A block that only an older backup holds costs one more safety backup, never any data. */
@@ -50,9 +50,4 @@ export class SavedBanks {
       (first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
     );
   }
-}
-
-function summarizeBank(bank: Bank): BankSummary {
-  const previewPattern = bank.patterns.find((pattern) => !isClearedPattern(pattern));
-  return { ...getMetadata(bank), previewPattern: previewPattern ?? bank.patterns[0] };
 }

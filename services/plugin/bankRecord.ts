@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { validateBankName, type Bank, type BankMetadata, type BankSummary } from '@/domain/bank';
 import { getPatternIndex, PATTERN_COUNT, type Pattern } from '@/domain/pattern';
+import { MAX_TEMPO, MIN_TEMPO } from '@/domain/tempo';
 import { encodePatternBlock, PATTERN_BLOCK_LENGTH } from '@/formats/patternBlock';
 import { decodePatternRow } from '@/services/storage/patternRow';
 
@@ -18,7 +19,7 @@ const PatternRecordSchema = v.object({
   /** The device's pattern block in hexadecimal. */
   block: v.pipe(v.string(), v.regex(/^[0-9a-f]*$/), v.length(PATTERN_BLOCK_LENGTH * 2)),
   isSourceBlock: v.boolean(),
-  tempo: v.pipe(v.number(), v.integer(), v.minValue(60), v.maxValue(180)),
+  tempo: v.pipe(v.number(), v.integer(), v.minValue(MIN_TEMPO), v.maxValue(MAX_TEMPO)),
 });
 
 const METADATA_ENTRIES = {
@@ -78,7 +79,7 @@ function decodePattern(record: PatternRecord, patternIndex: number): Pattern {
   return pattern;
 }
 
-export function getMetadata(bank: BankMetadata): BankMetadata {
+function getMetadata(bank: BankMetadata): BankMetadata {
   const { id, name, createdAt, updatedAt, source } = bank;
   return { id, name, createdAt, updatedAt, source };
 }
