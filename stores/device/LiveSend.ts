@@ -85,7 +85,7 @@ export class LiveSend {
       message: describeFailure(error, writeLog).message,
       detail: `Live send is off. Send ${addresses} again to put your last edits on the device.`,
     };
-    this.context.setData({ isLiveSendEnabled: false, failure: { ...text, offersRecovery: false } });
     this.context.showToast({ tone: 'error', ...text });
+    this.context.setData({ isLiveSendEnabled: false, failure: { ...text, offersRecovery: false } });
   }
 }

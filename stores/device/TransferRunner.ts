@@ -95,7 +95,6 @@ export class TransferRunner {
     const concernsSendRecord =
       kind === 'resume' || kind === 'restore' || (kind === 'sendBank' && hasWritten);
     const offersRecovery = concernsSendRecord && getData().interruptedSend?.canRecover === true;
-    setData({ failure: { ...text, offersRecovery, retry } });
     showToast(
       offersRecovery && kind !== 'restore'
         ? {
@@ -106,6 +105,7 @@ export class TransferRunner {
           }
         : { tone: 'error', ...text },
     );
+    setData({ failure: { ...text, offersRecovery, retry } });
   }
 }
 
