@@ -1,9 +1,9 @@
+import type { PluginProject } from './PluginProject';
+import type { SavedBanks } from './SavedBanks';
+
 import type { Bank, BankSummary } from '@/domain/bank';
 import { getPatternIndex, type Pattern } from '@/domain/pattern';
 import type { BankRepository, EditorSelection, SendRecord } from '@/services/BankRepository';
-
-import type { PluginProject } from './PluginProject';
-import type { SavedBanks } from './SavedBanks';
 
 /**
  * The working bank lives in the host's project. Every other bank belongs to the app: the plugin can
@@ -34,14 +34,14 @@ export class PluginBankRepository implements BankRepository {
   /** Any bank but the working bank, such as a safety backup, goes to the app. */
   async saveBank(bank: Bank): Promise<void> {
     if (bank.id !== this.project.getDocument().bank.id) return this.savedBanks.addBank(bank);
-    this.project.updateDocument({ bank, isEdited: true });
+    this.project.updateDocument({ bank });
   }
 
   async savePattern(bankId: string, pattern: Pattern, updatedAt: string): Promise<void> {
     const bank = this.getWorkingBank(bankId);
     const patterns = [...bank.patterns];
     patterns[getPatternIndex(pattern)] = pattern;
-    this.project.updateDocument({ bank: { ...bank, patterns, updatedAt }, isEdited: true });
+    this.project.updateDocument({ bank: { ...bank, patterns, updatedAt } });
   }
 
   async renameBank(bankId: string, name: string): Promise<void> {

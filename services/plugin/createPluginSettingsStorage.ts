@@ -1,8 +1,8 @@
-import type { SettingsStorage } from '@/services/SettingsStorage';
-import { getSettingKey } from '@/services/storage/loadSettings';
-
 import type { PluginProject } from './PluginProject';
 import type { SettingItems, SharedFiles } from './SharedFiles';
+
+import type { SettingsStorage } from '@/services/SettingsStorage';
+import { getSettingKey } from '@/services/storage/loadSettings';
 
 /** Opening the editor must not change how a project plays, so these never follow the app later. */
 const PLAYBACK_KEYS = [getSettingKey('midiChannel'), getSettingKey('unaccentedVelocity')];

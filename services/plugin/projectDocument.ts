@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
-import { createBank, createClearedBankContent, type Bank } from '@/domain/bank';
-
 import { BankRecordSchema, decodeBank, encodeBank, PatternIndexSchema } from './bankRecord';
 import { SettingItemsSchema, type SettingItems } from './SharedFiles';
+
+import { createBank, createClearedBankContent, type Bank } from '@/domain/bank';
 
 const DOCUMENT_VERSION = 1;
 
@@ -11,8 +11,6 @@ const DOCUMENT_VERSION = 1;
 export interface ProjectDocument {
   readonly bank: Bank;
   readonly patternIndex: number;
-  /** The bank has edits that exist only in this project. */
-  readonly isEdited: boolean;
   /** These take precedence over the app's settings. */
   readonly settings: SettingItems;
 }
@@ -21,13 +19,12 @@ const DocumentSchema = v.object({
   version: v.literal(DOCUMENT_VERSION),
   bank: BankRecordSchema,
   patternIndex: PatternIndexSchema,
-  isEdited: v.boolean(),
   settings: SettingItemsSchema,
 });
 
 export function createProjectDocument(): ProjectDocument {
   const bank = createBank('Plugin bank', 'user', createClearedBankContent());
-  return { bank, patternIndex: 0, isEdited: false, settings: {} };
+  return { bank, patternIndex: 0, settings: {} };
 }
 
 export function encodeProjectDocument(document: ProjectDocument): string {
@@ -41,8 +38,8 @@ export function encodeProjectDocument(document: ProjectDocument): string {
 /** Returns null if `text` is damaged or has another version. */
 export function decodeProjectDocument(text: string): ProjectDocument | null {
   try {
-    const { bank, patternIndex, isEdited, settings } = v.parse(DocumentSchema, JSON.parse(text));
-    return { bank: decodeBank(bank), patternIndex, isEdited, settings };
+    const { bank, patternIndex, settings } = v.parse(DocumentSchema, JSON.parse(text));
+    return { bank: decodeBank(bank), patternIndex, settings };
   } catch {
     return null;
   }

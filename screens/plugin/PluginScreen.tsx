@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { ConnectionSheet } from './ConnectionSheet';
+import { LoadBankSheet } from './LoadBankSheet';
+import { MidiOutputSheet } from './MidiOutputSheet';
+import { SaveToAppSheet } from './SaveToAppSheet';
+
+import { useSheets } from '@/hooks/useSheets';
+import { EditorScreen } from '@/screens/editor/EditorScreen';
+import type { PluginProject } from '@/services/plugin/PluginProject';
+
+/** The editor, with the menu items that stand in for the app's other tabs. */
+export function PluginScreen({ project }: { readonly project: PluginProject }): ReactElement {
+  const { showSheet } = useSheets();
+  return (
+    <EditorScreen
+      onStatusPress={() => showSheet(<ConnectionSheet />)}
+      extraMenuItems={[
+        {
+          icon: 'folder',
+          title: 'Load bank',
+          description: 'Copy a saved bank into this project',
+          onPress: () => showSheet(<LoadBankSheet project={project} />),
+        },
+        {
+          icon: 'save',
+          title: 'Save to Citric',
+          description: 'Add this bank to the app',
+          onPress: () => showSheet(<SaveToAppSheet />),
+        },
+        {
+          icon: 'sliders',
+          title: 'MIDI output',
+          description: 'Channel and velocity',
+          onPress: () => showSheet(<MidiOutputSheet />),
+        },
+      ]}
+    />
+  );
+}
