@@ -67,7 +67,7 @@ type BytesListener = (bytes: Uint8Array) => void;
 
 /** A TD-3 that stores 64 raw blocks and answers SysEx requests in order. */
 export class FakeTd3 {
-  private readonly options: FakeTd3Options;
+  private options: FakeTd3Options;
   private readonly blocks = Array.from({ length: 64 }, () => EMPTY_BLOCK.slice());
   private readonly inputListeners = new Set<BytesListener>();
   private readonly outputListeners = new Set<BytesListener>();
@@ -81,6 +81,10 @@ export class FakeTd3 {
 
   get portName(): string {
     return this.options.portName ?? this.options.productName;
+  }
+
+  updateOptions(changes: Partial<FakeTd3Options>): void {
+    this.options = { ...this.options, ...changes };
   }
 
   getPatternBlock(patternIndex: number): Uint8Array {

@@ -56,9 +56,11 @@ export class TransferRunner {
     }
   }
 
-  /** Reports a failure to the user. Does nothing while another transfer runs. */
+  /** Reports a failure to the user. Refuses while another transfer runs. */
   async runReportedTransfer<Result>(request: ReportedTransferRequest<Result>): Promise<void> {
-    if (this.activeTransfer !== null) return;
+    if (this.activeTransfer !== null) {
+      return this.context.showToast({ tone: 'info', message: 'Wait for the transfer to finish' });
+    }
     this.context.setData({ failure: null });
     let writeLog: WriteLog | undefined;
     await this.runTransfer({
