@@ -1,0 +1,112 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createClearedPattern } from '@/domain/pattern';
+import { encodeSqsFile } from '@/formats/bankFile';
+import { encodeMidiFile } from '@/formats/midiFile';
+
+import { advanceTime, openTab, press } from '../support/renderApp';
+import { createTd3WithBank, LIVE_BANK, renderBankScreen } from '../support/renderBankScreen';
+
+/** Differs from `LIVE_BANK` in I-A-1. */
+const DEVICE_BANK = { ...LIVE_BANK, patterns: LIVE_BANK.patterns.with(0, createClearedPattern(0)) };
+
+async function renderConnected(readDelayMs = 0) {
+  const td3 = createTd3WithBank(DEVICE_BANK, readDelayMs);
+  return { ...(await renderBankScreen([LIVE_BANK], { td3 })), td3 };
+}
+
+test('while connected, an export reads the device and is named after it', async () => {
+  const { fileExchange } = await renderConnected();
+  expect(screen.getByText('Export source: Device')).toBeOnTheScreen();
+
+  await press('Export .sqs');
+
+  expect(fileExchange.sharedFiles).toMatchObject([
+    {
+      name: expect.stringMatching(/^TD-3 \d{4}-\d\d-\d\d .*\.sqs$/),
+      bytes: encodeSqsFile(DEVICE_BANK),
+    },
+  ]);
+});
+
+test('one tap on the label switches to the saved bank', async () => {
+  const { fileExchange } = await renderConnected();
+
+  await press(/^Export source: Device/);
+  await press('Export .sqs');
+
+  expect(screen.getByText('Export source: Saved bank')).toBeOnTheScreen();
+  expect(fileExchange.sharedFiles).toMatchObject([
+    { name: 'Live.sqs', bytes: encodeSqsFile(LIVE_BANK) },
+  ]);
+});
+
+test('the screen says which patterns differ from the device', async () => {
+  await renderConnected();
+
+  expect(screen.getByText('Device differs in 1 pattern')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/differs from the device$/)).toHaveAccessibleName(/^Pattern I-A-1,/);
+});
+
+test('after Send bank the screen says that the two match', async () => {
+  await renderConnected();
+
+  await press('Bank actions');
+  await press('Send bank to device');
+  await press(/^Send 1 pattern/);
+
+  expect(screen.getByText('Device and saved bank match')).toBeOnTheScreen();
+});
+
+test('leaving the tab ends the comparison, which would lock the editor', async () => {
+  await renderConnected(100);
+  expect(screen.getByText('Comparing with the device…')).toBeOnTheScreen();
+
+  await openTab('Editor');
+  await advanceTime(200);
+
+  expect(screen.getByTestId('device-status')).toHaveTextContent(/Connected/);
+});
+
+test('unplugging the device switches the source to the saved bank', async () => {
+  const { midiPort, td3 } = await renderConnected();
+
+  act(() => midiPort.detachDevice(td3));
+  await advanceTime(1000);
+
+  expect(screen.getByText('Export source: Saved bank')).toBeOnTheScreen();
+});
+
+test('a failed device read exports nothing and offers the saved bank', async () => {
+  const { fileExchange, td3 } = await renderConnected();
+  td3.setReplyLimit(10);
+
+  await press('Export .sqs');
+  await advanceTime(7000);
+  expect(screen.getByText('Device did not answer. Nothing was changed.')).toBeOnTheScreen();
+  expect(fileExchange.sharedFiles).toEqual([]);
+
+  await press('Export saved bank');
+  expect(fileExchange.sharedFiles).toMatchObject([{ name: 'Live.sqs' }]);
+});
+
+test('a cancelled device read exports nothing and offers nothing', async () => {
+  const { fileExchange } = await renderConnected(10);
+  await advanceTime(1000);
+
+  await press('Export .sqs');
+  await press('Cancel transfer');
+  await advanceTime(1000);
+
+  expect(fileExchange.sharedFiles).toEqual([]);
+  expect(screen.queryByRole('button', { name: 'Export saved bank' })).toBeNull();
+});
+
+test('a device pattern that the saved bank also holds is exported at its tempo', async () => {
+  const { fileExchange } = await renderConnected();
+
+  await press(/^Pattern I-A-2,/);
+  await press('Export pattern as .mid');
+
+  expect(fileExchange.sharedFiles[0].bytes).toEqual(encodeMidiFile(LIVE_BANK.patterns[1]));
+});
