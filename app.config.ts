@@ -1,6 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, type ConfigPlugin, withDangerousMod } from 'expo/config-plugins';
-import path from 'node:path';
 
 import { version } from './package.json';
 
@@ -25,7 +24,7 @@ const withOfflineRelease: ConfigPlugin = (expoConfig) =>
         },
       });
       await AndroidConfig.Manifest.writeAndroidManifestAsync(
-        path.join(modConfig.modRequest.platformProjectRoot, 'app/src/release/AndroidManifest.xml'),
+        `${modConfig.modRequest.platformProjectRoot}/app/src/release/AndroidManifest.xml`,
         AndroidConfig.Permissions.addBlockedPermissions(manifest, DEBUG_ONLY_PERMISSIONS),
       );
       return modConfig;
