@@ -17,7 +17,7 @@ export const PatternIndexSchema = v.pipe(
 
 const PatternRecordSchema = v.object({
   /** The device's pattern block in hexadecimal. */
-  block: v.pipe(v.string(), v.regex(/^[0-9a-f]*$/), v.length(PATTERN_BLOCK_LENGTH * 2)),
+  block: v.pipe(v.string(), v.regex(/^[0-9A-F]*$/), v.length(PATTERN_BLOCK_LENGTH * 2)),
   isSourceBlock: v.boolean(),
   tempo: v.pipe(v.number(), v.integer(), v.minValue(MIN_TEMPO), v.maxValue(MAX_TEMPO)),
 });
@@ -56,9 +56,9 @@ const patternRecordCache = new WeakMap<Pattern, PatternRecord>();
 
 function encodePattern(pattern: Pattern): PatternRecord {
   const record = patternRecordCache.get(pattern) ?? {
-    block: Array.from(encodePatternBlock(pattern), (byte) =>
-      byte.toString(16).padStart(2, '0'),
-    ).join(''),
+    block: Array.from(encodePatternBlock(pattern), (byte) => byte.toString(16).padStart(2, '0'))
+      .join('')
+      .toUpperCase(),
     isSourceBlock: pattern.sourceBlock !== undefined,
     tempo: pattern.tempo,
   };
@@ -69,9 +69,7 @@ function encodePattern(pattern: Pattern): PatternRecord {
 function decodePattern(record: PatternRecord, patternIndex: number): Pattern {
   const pattern = decodePatternRow({
     pattern_index: patternIndex,
-    block: Uint8Array.from({ length: PATTERN_BLOCK_LENGTH }, (_, offset) =>
-      parseInt(record.block.slice(offset * 2, offset * 2 + 2), 16),
-    ),
+    block_hex: record.block,
     is_source_block: Number(record.isSourceBlock),
     tempo: record.tempo,
   });
