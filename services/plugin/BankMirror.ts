@@ -30,7 +30,7 @@ export class BankMirror {
   ) {
     // The user can be on the way to a host, and the app is about to be suspended.
     appActivity.subscribe(() => {
-      if (!appActivity.isActive()) this.startUpdate();
+      if (!appActivity.isActive()) void this.flush();
     });
   }
 
@@ -40,12 +40,13 @@ export class BankMirror {
     if (this.pendingScope !== 'all') this.pendingScope = scope;
     clearTimeout(this.timer);
     const delayMs = this.appActivity.isActive() ? MIRROR_DELAY_MS : 0;
-    this.timer = setTimeout(() => this.startUpdate(), delayMs);
+    this.timer = setTimeout(() => this.flush(), delayMs);
   }
 
-  private startUpdate(): void {
+  /** Runs a scheduled update now. Never rejects. */
+  flush(): Promise<void> {
     clearTimeout(this.timer);
-    void this.enqueue(async () => {
+    return this.enqueue(async () => {
       const scope = this.pendingScope;
       if (scope === null) return;
       const changedBankIds = new Set(this.changedBankIds);
