@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedControl';
 import { SPACING } from '@/constants/layout';
 import type { ThemeMode } from '@/domain/settings';
@@ -21,6 +22,9 @@ export function AppearanceSection(): ReactElement {
   return (
     <SettingsSection title="Appearance">
       <View style={styles.content}>
+        <AppText font="semibold" style={styles.title} aria-hidden>
+          Editor background
+        </AppText>
         <BackgroundPicker value={background} onValueChange={setBackground} />
         <SegmentedControl
           label="Theme"
@@ -33,4 +37,7 @@ export function AppearanceSection(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACING.md, padding: SPACING.md } });
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, padding: SPACING.md },
+  title: { paddingHorizontal: SPACING.xs },
+});

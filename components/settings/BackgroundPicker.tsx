@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md + RING_WIDTH + RING_GAP,
   },
   swatch: {
-    height: 72,
+    aspectRatio: 1,
     alignItems: 'center',
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.md,

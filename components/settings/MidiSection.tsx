@@ -33,7 +33,7 @@ export function MidiSection(): ReactElement {
     <SettingsSection title="MIDI">
       <ListRow
         title="MIDI channel"
-        description="Notes are sent on it"
+        description="Where notes are sent"
         trailing={
           <Stepper
             label="MIDI channel"
