@@ -1,9 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { BankRepository } from '@/services/BankRepository';
-import { DeviceConnection, type ConnectionState } from '@/services/device/DeviceConnection';
-import type { MidiPort } from '@/services/MidiPort';
-
 import type { BankListStore } from './bankListStore';
 import { createConnectionActions } from './device/connectionActions';
 import type { DeviceContext } from './device/DeviceContext';
@@ -15,6 +11,10 @@ import { TransferRunner } from './device/TransferRunner';
 import type { EditorStore } from './editorStore';
 import type { SettingsStore } from './settingsStore';
 import type { ToastStore } from './toastStore';
+
+import type { BankRepository } from '@/services/BankRepository';
+import { DeviceConnection, type ConnectionState } from '@/services/device/DeviceConnection';
+import type { MidiPort } from '@/services/MidiPort';
 
 export type { DeviceState, DeviceStatus } from './device/deviceState';
 
@@ -73,6 +73,7 @@ export function createDeviceStore({
     onResumePress: () => void recovery.recover('resume'),
   });
   const recovery = new SendRecovery(context, runner);
+  const unsubscribeFromBankList = bankListStore.subscribe(() => recovery.handleBankListChange());
 
   const store = createStore<DeviceState>(() => ({
     ...INITIAL_DATA,
@@ -83,6 +84,7 @@ export function createDeviceStore({
     dismissInterruptedSend: () => recovery.dismissOffer(),
     setLiveSendEnabled: (isEnabled) => liveSend.setEnabled(isEnabled),
     dispose() {
+      unsubscribeFromBankList();
       liveSend.dispose();
       connection.dispose();
     },

@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useSheets } from '@/hooks/useSheets';
-import { useDeviceStore } from '@/hooks/useStores';
-
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
+
 import { ConnectionHelp } from './ConnectionHelp';
 import { describeConnection } from './describeConnection';
+
+import { useSheets } from '@/hooks/useSheets';
+import { useDeviceStore } from '@/hooks/useStores';
 
 interface ConnectSheetProps {
   /** The action that needs a device. Its button is enabled once one connects. */

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { RADIUS, SPACING } from '@/constants/layout';
-import { useDeviceStore, useSettingsStore } from '@/hooks/useStores';
-
 import { AppText } from '../ui/AppText';
 import { GradientBackground } from '../ui/GradientBackground';
+
 import { ConnectionHelp } from './ConnectionHelp';
 import { describeConnection } from './describeConnection';
+
+import { RADIUS, SPACING } from '@/constants/layout';
+import { useDeviceStore, useSettingsStore } from '@/hooks/useStores';
 
 /** The connected model, or why there is none. */
 export function DeviceCard(): ReactElement {

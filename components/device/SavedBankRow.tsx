@@ -1,17 +1,18 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MiniRoll } from '../bank/MiniRoll';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+
+import { describeBank } from './describeBank';
+
 import { ROLL_COLORS } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { BankSummary } from '@/domain/bank';
 import { useEditorStore } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
-
-import { MiniRoll } from '../bank/MiniRoll';
-import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
-import { describeBank } from './describeBank';
 
 interface SavedBankRowProps {
   readonly summary: BankSummary;
@@ -46,17 +47,15 @@ export const SavedBankRow = memo(function SavedBankRow({
         <MiniRoll pattern={summary.previewPattern} width={52} height={28} noteHeight={2} />
       </View>
       <View style={styles.text}>
-        <View style={styles.titleLine}>
-          <AppText font="semibold" numberOfLines={2} style={styles.text}>
-            {summary.name}
-          </AppText>
+        <AppText font="semibold" numberOfLines={2}>
+          {summary.name}
+        </AppText>
+        <AppText variant="label" color="textSecondary">
           {isWorkingBank && (
-            <AppText variant="caption" font="semibold" color="tint" isFixedSize>
-              Working
+            <AppText variant="label" font="semibold" color="tint">
+              {'Working · '}
             </AppText>
           )}
-        </View>
-        <AppText variant="label" color="textSecondary">
           {description}
         </AppText>
       </View>
@@ -77,6 +76,5 @@ const styles = StyleSheet.create({
   dividedRow: { borderTopWidth: StyleSheet.hairlineWidth },
   lastRow: { borderBottomLeftRadius: RADIUS.lg, borderBottomRightRadius: RADIUS.lg },
   thumbnail: { padding: 6, borderRadius: RADIUS.sm, backgroundColor: ROLL_COLORS.panel },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   text: { flex: 1 },
 });

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../ui/AppText';
+
 import { RADIUS, SPACING } from '@/constants/layout';
 import {
   formatPatternAddress,
@@ -10,8 +12,6 @@ import {
   SLOTS_PER_SECTION,
 } from '@/domain/pattern';
 import { useTheme } from '@/hooks/useTheme';
-
-import { AppText } from '../ui/AppText';
 
 const SLOTS = Array.from({ length: SLOTS_PER_SECTION }, (_, index) => index + 1);
 

@@ -2,15 +2,15 @@ import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { ProgressBar } from '../ui/ProgressBar';
+
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useDeviceStore } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 import { useVisibilityTransition } from '@/hooks/useVisibilityTransition';
 import type { Progress, TransferKind } from '@/stores/device/deviceState';
-
-import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
-import { ProgressBar } from '../ui/ProgressBar';
 
 const TITLES: Record<TransferKind, string> = {
   backup: 'Backing up',
@@ -38,7 +38,7 @@ function ProgressCard({ progress }: { readonly progress: Progress }): ReactEleme
   return (
     <Animated.View
       testID="transfer-progress"
-      style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.track, opacity }]}
+      style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.tint, opacity }]}
     >
       <View style={styles.row}>
         <View style={styles.text}>

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useSendBank } from './useSendBank';
+import { useSendPattern } from './useSendPattern';
+
 import { ChannelNotice } from '@/components/device/ChannelNotice';
 import { DeviceCard } from '@/components/device/DeviceCard';
 import { FailureNotice } from '@/components/device/FailureNotice';
@@ -14,14 +17,11 @@ import { useSheets } from '@/hooks/useSheets';
 import { useEditorStore, useStores } from '@/hooks/useStores';
 import { createDatedBankName } from '@/services/device/backup';
 
-import { useSendBank } from './useSendBank';
-import { useSendPattern } from './useSendPattern';
-
 /** Everything on the Device screen but the saved banks. */
 export function DeviceControls(): ReactElement {
   const { deviceStore, editorStore } = useStores();
   const { showSheet } = useSheets();
-  const patternIndex = useEditorStore((state) => state.patternIndex);
+  const address = useEditorStore((state) => formatPatternAddress(state.patternIndex));
   const sendPattern = useSendPattern();
   const sendBank = useSendBank();
 
@@ -47,18 +47,21 @@ export function DeviceControls(): ReactElement {
           icon="download"
           title="Backup bank"
           subtitle="Device to phone"
+          shortSubtitle="To phone"
           onPress={promptForBackupName}
         />
         <TransferButton
           icon="upload"
           title="Send pattern"
-          subtitle={`${formatPatternAddress(patternIndex)} to device`}
+          subtitle={`${address} to device`}
+          shortSubtitle={address}
           onPress={sendPattern}
         />
         <TransferButton
           icon="layers"
           title="Send bank"
           subtitle={`All ${PATTERN_COUNT} patterns`}
+          shortSubtitle={`All ${PATTERN_COUNT}`}
           onPress={() => sendBank(editorStore.getState().bank)}
         />
       </View>

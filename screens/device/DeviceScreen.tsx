@@ -3,6 +3,8 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { DeviceControls } from './DeviceControls';
+
 import { DeviceStatusPill } from '@/components/device/DeviceStatusPill';
 import { SavedBankList } from '@/components/device/SavedBankList';
 import { TransferProgress } from '@/components/device/TransferProgress';
@@ -12,8 +14,6 @@ import type { BankSummary } from '@/domain/bank';
 import { useRootSize } from '@/hooks/useRootSize';
 import { useDeviceStore, useStores } from '@/hooks/useStores';
 import type { TabNavigation } from '@/navigation/tabs';
-
-import { DeviceControls } from './DeviceControls';
 
 export function DeviceScreen(): ReactElement {
   const navigation = useNavigation<TabNavigation>();

@@ -1,4 +1,5 @@
 import type { MidiPortInfo } from '../MidiPort';
+
 import {
   findListedPort,
   findSiblingPort,

@@ -1,5 +1,3 @@
-import { formatPatternAddress } from '@/domain/pattern';
-
 import {
   DeviceChangedError,
   DeviceError,
@@ -7,6 +5,8 @@ import {
   type DeviceErrorReason,
 } from './errors';
 import type { WriteLog } from './Transfer';
+
+import { formatPatternAddress } from '@/domain/pattern';
 
 export interface FailureText {
   /** What happened, and what it did to the device. */
@@ -29,7 +29,7 @@ const DEVICE_CAUSES: Record<DeviceErrorReason, Cause> = {
   timeout: {
     beforeWrite: NO_ANSWER,
     afterWrite: STOPPED_ANSWERING,
-    advice: 'Check that the TD-3 is switched on and its USB cable is plugged in.',
+    advice: 'Check its power and USB cable, then try again.',
   },
   disconnected: {
     beforeWrite: NO_ANSWER,

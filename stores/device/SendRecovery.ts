@@ -1,3 +1,6 @@
+import type { DeviceContext } from './DeviceContext';
+import type { TransferRunner } from './TransferRunner';
+
 import { readAllBlocks } from '@/services/device/backup';
 import { describeFailure } from '@/services/device/describeFailure';
 import { DeviceChangedError } from '@/services/device/errors';
@@ -9,9 +12,6 @@ import {
   type RecoveryKind,
 } from '@/services/device/interruptedSend';
 import { Transfer } from '@/services/device/Transfer';
-
-import type { DeviceContext } from './DeviceContext';
-import type { TransferRunner } from './TransferRunner';
 
 /** Keeps the Resume and Restore offers true, and carries them out. */
 export class SendRecovery {
@@ -48,6 +48,17 @@ export class SendRecovery {
   /** Call after a single pattern was written, which can invalidate the offer. */
   handlePatternWrite(): void {
     if (this.context.getData().interruptedSend?.canRecover) this.verifyOffer();
+  }
+
+  /** Removes the offer if its backup was deleted. */
+  handleBankListChange(): void {
+    if (this.context.getData().interruptedSend === null) return;
+    loadInterruptedSend(this.context.storage.bankRepository).then(
+      (send) => {
+        if (send === null) this.publishOffer(null);
+      },
+      () => undefined,
+    );
   }
 
   async recover(kind: RecoveryKind): Promise<void> {

@@ -1,3 +1,5 @@
+import { createTestBankRepository, type TestBankRepository } from './createTestBankRepository';
+
 import { FakeMidiPort } from '@/dev/fakes/FakeMidiPort';
 import { FakeSettingsStorage } from '@/dev/fakes/FakeSettingsStorage';
 import { FakeTd3 } from '@/dev/fakes/FakeTd3';
@@ -13,8 +15,6 @@ import { createEditorStore } from '@/stores/editorStore';
 import { loadWorkingBank } from '@/stores/loadWorkingBank';
 import { createSettingsStore } from '@/stores/settingsStore';
 import { createToastStore } from '@/stores/toastStore';
-
-import { createTestBankRepository, type TestBankRepository } from './createTestBankRepository';
 
 export interface DeviceHarnessOptions {
   td3?: FakeTd3;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { FakeTd3 } from '@/dev/fakes/FakeTd3';
 import { createBank, type BankSource } from '@/domain/bank';

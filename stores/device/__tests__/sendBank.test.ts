@@ -228,6 +228,14 @@ describe('after the device goes silent at the tenth write', () => {
     expect(getDevice().interruptedSend?.canRecover).toBe(false);
   });
 
+  test('deleting the backup withdraws both offers', async () => {
+    const { bankRepository, bankListStore, getDevice } = await createInterruptedHarness();
+    await bankListStore.getState().deleteBank((await loadBackups(bankRepository))[0].id);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getDevice().interruptedSend).toBeNull();
+  });
+
   test('Restore writes nothing once the backup is deleted', async () => {
     const { td3, bankRepository, getDevice, getToast } = await createInterruptedHarness();
     await bankRepository.deleteBank((await loadBackups(bankRepository))[0].id);
