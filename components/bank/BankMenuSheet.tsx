@@ -11,6 +11,7 @@ interface BankMenuSheetProps {
   readonly onOpen: () => void;
   readonly onSend: () => void;
   readonly onRename: () => void;
+  readonly onSwitch: () => void;
   readonly onCreate: () => void;
   readonly onDelete: () => void;
 }
@@ -20,6 +21,7 @@ export function BankMenuSheet({
   onOpen,
   onSend,
   onRename,
+  onSwitch,
   onCreate,
   onDelete,
 }: BankMenuSheetProps): ReactElement {
@@ -30,7 +32,6 @@ export function BankMenuSheet({
         <ActionRow icon="edit-3" title="Open in editor" onPress={onOpen} />
         <ActionRow icon="upload" title="Send bank to device" disabled={isBusy} onPress={onSend} />
         <ActionRow icon="type" title="Rename bank" onPress={onRename} />
-        <ActionRow icon="plus" title="New bank" disabled={isBusy} onPress={onCreate} />
         <ActionRow
           icon="trash-2"
           title="Delete bank"
@@ -38,6 +39,10 @@ export function BankMenuSheet({
           disabled={isBusy}
           onPress={onDelete}
         />
+      </ListGroup>
+      <ListGroup>
+        <ActionRow icon="folder" title="Switch bank" hasChevron onPress={onSwitch} />
+        <ActionRow icon="plus" title="New bank" disabled={isBusy} onPress={onCreate} />
       </ListGroup>
     </Sheet>
   );

@@ -7,8 +7,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SPACING, TOUCH_SIZE } from '@/constants/layout';
 import { formatPatternCount } from '@/services/device/describeFailure';
 
+import { DifferenceDot } from './DifferenceDot';
 import { EXPORT_SOURCE_NAMES, type ExportSource } from './exportSource';
-import { differenceDotStyle } from './PatternTile';
 
 interface ExportSourceLabelProps {
   readonly source: ExportSource;
@@ -57,7 +57,7 @@ export function ExportSourceLabel({
         <Icon name="repeat" size={14} color="tint" />
       </View>
       <View style={styles.line}>
-        {Boolean(differenceCount) && <View style={differenceDotStyle} />}
+        {Boolean(differenceCount) && <DifferenceDot />}
         <AppText variant="caption" color="textSecondary" style={styles.text}>
           {comparisonText}
         </AppText>

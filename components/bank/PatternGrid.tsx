@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -13,6 +13,10 @@ const SECTION_START_INDEXES = Array.from(
   { length: SECTION_COUNT },
   (_, sectionIndex) => sectionIndex * SLOTS_PER_SECTION,
 );
+
+/** With four tiles in a row, at most this many fit on the screen. */
+const FIRST_SCREEN_PATTERN_COUNT = 32;
+const NO_PATTERNS: readonly Pattern[] = [];
 
 interface PatternGridProps {
   readonly patterns: readonly Pattern[];
@@ -37,9 +41,13 @@ export const PatternGrid = memo(function PatternGrid({
   onPatternPress,
 }: PatternGridProps): ReactElement {
   const { hasOneRowPerSection, tileWidth, tileHeight } = getGridLayout({ width, height });
+  // Tiles beyond the first screen render after the first frame.
+  const deferredPatterns = useDeferredValue(patterns, NO_PATTERNS);
 
   function renderTiles(startIndex: number): ReactElement[] {
-    return patterns.slice(startIndex, startIndex + SLOTS_PER_SECTION).map((pattern, offset) => {
+    const isDeferred = !hasOneRowPerSection && startIndex >= FIRST_SCREEN_PATTERN_COUNT;
+    const source = isDeferred ? deferredPatterns : patterns;
+    return source.slice(startIndex, startIndex + SLOTS_PER_SECTION).map((pattern, offset) => {
       const patternIndex = startIndex + offset;
       return (
         <PatternTile

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
@@ -8,13 +8,14 @@ import { RADIUS } from '@/constants/layout';
 import { formatPatternAddress, getPatternIndex, type Pattern } from '@/domain/pattern';
 
 import { describePattern, getPatternBadge, isUnusedPattern } from './describePattern';
+import { DifferenceDot } from './DifferenceDot';
 import { MiniRoll } from './MiniRoll';
 
 const BORDER_WIDTH = 2;
 const PADDING = 5;
 const HEADER_HEIGHT = 18;
-/** From this width a tile has room for thicker notes. */
-const LARGE_TILE_WIDTH = 110;
+/** From this height a tile has room for thicker notes. */
+const LARGE_TILE_HEIGHT = 80;
 
 interface PatternTileProps {
   readonly pattern: Pattern;
@@ -60,7 +61,7 @@ export const PatternTile = memo(function PatternTile({
       >
         {pattern.slot}
       </AppText>
-      {differsFromDevice && <View style={[differenceDotStyle, styles.differenceDot]} />}
+      {differsFromDevice && <DifferenceDot style={styles.differenceDot} />}
       {badge && (
         <AppText variant="caption" isFixedSize style={styles.badge}>
           {badge}
@@ -70,19 +71,11 @@ export const PatternTile = memo(function PatternTile({
         pattern={pattern}
         width={width - inset}
         height={height - inset - HEADER_HEIGHT + PADDING}
-        noteHeight={width < LARGE_TILE_WIDTH ? 2.5 : 4}
+        noteHeight={height < LARGE_TILE_HEIGHT ? 2.5 : 3.5}
       />
     </Touchable>
   );
 });
-
-/** Marks a difference from the device, on a tile and beside the text that explains it. */
-export const differenceDotStyle = {
-  width: 6,
-  height: 6,
-  borderRadius: 3,
-  backgroundColor: ROLL_COLORS.slide,
-} as const;
 
 const styles = StyleSheet.create({
   tile: {
@@ -94,9 +87,21 @@ const styles = StyleSheet.create({
     backgroundColor: DARK_COLORS.surface,
   },
   selectedTile: { borderColor: ROLL_COLORS.note },
-  slot: { position: 'absolute', top: 0, left: PADDING, color: ROLL_COLORS.brightLabel },
+  slot: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    paddingHorizontal: PADDING,
+    color: ROLL_COLORS.brightLabel,
+  },
   unusedSlot: { color: ROLL_COLORS.label },
-  selectedSlot: { color: ROLL_COLORS.note },
-  differenceDot: { position: 'absolute', top: 5, left: 15 },
+  selectedSlot: {
+    overflow: 'hidden',
+    borderTopLeftRadius: RADIUS.sm,
+    borderBottomRightRadius: RADIUS.sm,
+    backgroundColor: ROLL_COLORS.note,
+    color: ROLL_COLORS.onNote,
+  },
+  differenceDot: { position: 'absolute', top: -4, right: -4 },
   badge: { position: 'absolute', top: 0, right: PADDING, fontSize: 10, color: ROLL_COLORS.label },
 });

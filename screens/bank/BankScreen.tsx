@@ -3,13 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { BankToolbar } from '@/components/bank/BankToolbar';
 import { ExportSourceLabel } from '@/components/bank/ExportSourceLabel';
-import { SavedBanksSheet } from '@/components/bank/SavedBanksSheet';
 import { ScrollingPatternGrid } from '@/components/bank/ScrollingPatternGrid';
 import { TransferProgress } from '@/components/device/TransferProgress';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/layout';
-import { useSheets } from '@/hooks/useSheets';
 import { useBankListStore, useDeviceStore } from '@/hooks/useStores';
 import { findDifferingIndexes } from '@/services/files/compareBanks';
 
@@ -40,7 +38,6 @@ export function BankScreen(): ReactElement {
     [bank, device],
   );
 
-  const { showSheet } = useSheets();
   const importBank = useBankImport();
   const exportBank = useBankExport();
   const openInEditor = useOpenInEditor();
@@ -51,14 +48,7 @@ export function BankScreen(): ReactElement {
     <Screen
       title={bank.name}
       headerAction={
-        <View style={styles.headerActions}>
-          <IconButton
-            icon="folder"
-            label="Switch bank"
-            onPress={() => showSheet(<SavedBanksSheet />)}
-          />
-          <IconButton icon="more-horizontal" label="Bank actions" onPress={showBankMenu} />
-        </View>
+        <IconButton icon="more-horizontal" label="Bank actions" onPress={showBankMenu} />
       }
     >
       <BankToolbar
@@ -90,7 +80,6 @@ export function BankScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  headerActions: { flexDirection: 'row', marginRight: -SPACING.xs },
   overview: { flex: 1 },
   progress: {
     position: 'absolute',

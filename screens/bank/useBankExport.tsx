@@ -25,8 +25,8 @@ export function useBankExport(): ExportBank {
 
   async function shareContent(request: ExportRequest, content: NamedContent): Promise<void> {
     const { midiChannel, unaccentedVelocity } = settingsStore.getState().settings;
-    const file = createExportedFile(request, content, { midiChannel, unaccentedVelocity });
     try {
+      const file = createExportedFile(request, content, { midiChannel, unaccentedVelocity });
       await fileExchange.shareFile(file);
     } catch {
       toastStore.getState().showToast({

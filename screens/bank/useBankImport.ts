@@ -55,7 +55,8 @@ export function useBankImport(): () => void {
       message: `Imported “${bank.name}”`,
       detail: `A new bank with ${formatPatternCount(patternCount)}.${remainderText}`,
     });
-    await bankListStore.getState().viewBank(bank.id);
+    // `viewBank` would read the bank back from storage before the first frame.
+    bankListStore.setState({ viewedBank: bank });
   }
 
   return () => void runExclusively(importBank);

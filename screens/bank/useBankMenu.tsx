@@ -1,4 +1,5 @@
 import { BankMenuSheet } from '@/components/bank/BankMenuSheet';
+import { SavedBanksSheet } from '@/components/bank/SavedBanksSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { NamePromptSheet } from '@/components/ui/NamePromptSheet';
 import type { Bank } from '@/domain/bank';
@@ -62,6 +63,7 @@ export function useBankMenu(bank: Bank): () => void {
         onOpen={() => void openInEditor(bank.id)}
         onSend={() => sendBank(bank)}
         onRename={promptForName}
+        onSwitch={() => showSheet(<SavedBanksSheet />)}
         onCreate={() => void createBank()}
         onDelete={confirmDeletion}
       />,

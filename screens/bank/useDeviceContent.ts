@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import type { BankContent } from '@/domain/bank';
 import { useDeviceStore, useStores } from '@/hooks/useStores';
 import type { Unsubscribe } from '@/services/Unsubscribe';
-import type { DeviceStore } from '@/stores/deviceStore';
+import type { DeviceState, DeviceStore } from '@/stores/deviceStore';
 
 import { useFocusedEditorStore } from './useFocusedEditorStore';
 
@@ -22,26 +22,34 @@ function watchDeviceContent(
   let isStale = true;
   let isReading = false;
   let isSubscribed = true;
+  let timer: ReturnType<typeof setTimeout> | undefined;
 
-  async function readIfStale(): Promise<void> {
-    const { status, progress, readDeviceBank } = deviceStore.getState();
-    if (progress !== null && progress.kind !== 'read') isStale = true;
-    if (!isStale || status !== 'connected') return;
-
+  async function readDevice(): Promise<void> {
     isStale = false;
     isReading = true;
     onChange({ status: 'reading' });
     // The user did not ask for this read, so only the device's status reports a failure.
-    const content = await readDeviceBank().catch(() => null);
+    const content = await deviceStore
+      .getState()
+      .readDeviceBank()
+      .catch(() => null);
     isReading = false;
     if (isSubscribed) onChange(content ? { status: 'read', content } : UNKNOWN);
   }
 
-  const unsubscribe = deviceStore.subscribe(() => void readIfStale());
-  void readIfStale();
+  function scheduleRead({ status, progress }: DeviceState): void {
+    if (progress !== null && progress.kind !== 'read') isStale = true;
+    clearTimeout(timer);
+    // Deferred, so that a transfer which follows a reconnection, such as Resume, starts first.
+    if (isStale && status === 'connected') timer = setTimeout(() => void readDevice());
+  }
+
+  const unsubscribe = deviceStore.subscribe(scheduleRead);
+  scheduleRead(deviceStore.getState());
   return () => {
     isSubscribed = false;
     unsubscribe();
+    clearTimeout(timer);
     // A read locks the editor, which the user may be about to use.
     if (isReading) deviceStore.getState().cancelTransfer();
     onChange(UNKNOWN);

@@ -2,7 +2,7 @@ import { useCallback, useLayoutEffect, useRef } from 'react';
 
 import { DuplicateSheet } from '@/components/bank/DuplicateSheet';
 import type { ExportSource } from '@/components/bank/exportSource';
-import { PatternSheet } from '@/components/bank/PatternSheet';
+import { PatternActionsSheet } from '@/components/bank/PatternActionsSheet';
 import type { Bank } from '@/domain/bank';
 import { useSheets } from '@/hooks/useSheets';
 
@@ -42,7 +42,7 @@ export function usePatternMenu({
 
   function showMenu(patternIndex: number): void {
     showSheet(
-      <PatternSheet
+      <PatternActionsSheet
         pattern={bank.patterns[patternIndex]}
         exportSource={exportSource}
         differsFromDevice={differingIndexes?.includes(patternIndex) ?? false}

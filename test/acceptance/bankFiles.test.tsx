@@ -137,6 +137,7 @@ describe('Export', () => {
     await advanceTime(1000);
 
     await press('Export .sqs');
+    await press('Bank actions');
     await press('Switch bank');
 
     expect(await readSavedBanks()).toMatchObject([{ name }]);

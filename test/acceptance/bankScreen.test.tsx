@@ -21,7 +21,7 @@ async function chooseBankAction(name) {
 }
 
 async function viewBackup() {
-  await press('Switch bank');
+  await chooseBankAction('Switch bank');
   await press('Backup');
 }
 

@@ -12,7 +12,9 @@ const DEVICE_BANK = { ...LIVE_BANK, patterns: LIVE_BANK.patterns.with(0, createC
 
 async function renderConnected(readDelayMs = 0) {
   const td3 = createTd3WithBank(DEVICE_BANK, readDelayMs);
-  return { ...(await renderBankScreen([LIVE_BANK], { td3 })), td3 };
+  const app = await renderBankScreen([LIVE_BANK], { td3 });
+  await advanceTime(1);
+  return { ...app, td3 };
 }
 
 test('while connected, an export reads the device and is named after it', async () => {
@@ -54,6 +56,22 @@ test('after Send bank the screen says that the two match', async () => {
   await press('Bank actions');
   await press('Send bank to device');
   await press(/^Send 1 pattern/);
+  await advanceTime(1);
+
+  expect(screen.getByText('Device and saved bank match')).toBeOnTheScreen();
+});
+
+test('Resume after a failed Send bank is not blocked by the comparison', async () => {
+  const { td3 } = await renderConnected();
+  await press('Bank actions');
+  await press('Send bank to device');
+  td3.setReplyLimit(1);
+  await press(/^Send 1 pattern/);
+  await advanceTime(7000);
+  td3.setReplyLimit(null);
+
+  await press('Resume');
+  await advanceTime(1000);
 
   expect(screen.getByText('Device and saved bank match')).toBeOnTheScreen();
 });

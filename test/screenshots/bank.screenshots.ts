@@ -106,10 +106,7 @@ defineState('bank-actions', async (page) => {
   await tapButton(page, 'Bank actions');
 });
 
-defineState('bank-switch', async (page) => {
-  await importDemoBank(page);
-  await tapButton(page, 'Switch bank');
-});
+defineState('bank-switch', (page) => chooseBankAction(page, 'Switch bank'));
 
 defineState('bank-rename', (page) => chooseBankAction(page, 'Rename bank'));
 

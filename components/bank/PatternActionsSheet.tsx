@@ -20,7 +20,7 @@ import { MiniRoll } from './MiniRoll';
 
 const PREVIEW_HEIGHT = 72;
 
-interface PatternSheetProps {
+interface PatternActionsSheetProps {
   readonly pattern: Pattern;
   readonly exportSource: ExportSource;
   readonly differsFromDevice: boolean;
@@ -32,10 +32,10 @@ interface PatternSheetProps {
 
 function describeSource(source: ExportSource, differsFromDevice: boolean): string {
   if (source === 'savedBank') return 'From the saved bank';
-  return differsFromDevice ? 'From the device, where it differs' : 'From the device';
+  return differsFromDevice ? 'The device’s version, not this one' : 'From the device';
 }
 
-export function PatternSheet({
+export function PatternActionsSheet({
   pattern,
   exportSource,
   differsFromDevice,
@@ -43,7 +43,7 @@ export function PatternSheet({
   onDuplicate,
   onExportMidi,
   onExportSeq,
-}: PatternSheetProps): ReactElement {
+}: PatternActionsSheetProps): ReactElement {
   const { closeSheet } = useSheets();
   const { isShort } = useRootSize();
   const isBusy = useDeviceStore((state) => state.status === 'busy');
