@@ -2,7 +2,7 @@ const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-const TEST_FILES = ['**/__tests__/**', 'test/**', 'bench/**'];
+const TEST_FILES = ['playwright.config.ts', '**/__tests__/**', 'test/**', 'bench/**'];
 
 /** Source imports point down this list only. */
 const LAYERS = [
@@ -42,7 +42,11 @@ module.exports = defineConfig([
     rules: {
       'import/order': [
         'error',
-        { 'newlines-between': 'always', alphabetize: { order: 'asc', caseInsensitive: true } },
+        {
+          groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
       ],
     },
   },

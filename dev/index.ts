@@ -1,0 +1,16 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { createFakeServices } from './createFakeServices';
+import { createDevControls } from './devControls';
+import { DevRoot } from './DevRoot';
+import { forwardBrowserKeys } from './forwardBrowserKeys';
+
+const services = createFakeServices();
+const controls = createDevControls(services);
+Object.assign(globalThis, { citricDev: controls });
+
+controls.attachDevice();
+forwardBrowserKeys(services.keyboardInput);
+
+registerRootComponent(() => createElement(DevRoot, { controls }));
