@@ -1,5 +1,5 @@
 import { clamp } from './clamp';
-import { isNoteStep, type Pattern } from './pattern';
+import { isNoteStep, type Pattern, type Pitch } from './pattern';
 import {
   getNoteNumber,
   getPitch,
@@ -24,6 +24,12 @@ export function getNotePosition(noteNumber: number, selectedOctave: number): Not
   return pitch === 0 && octaveDistance > 0
     ? { row: UPPER_C_PITCH, octaveDistance: octaveDistance - 1 }
     : { row: pitch, octaveDistance };
+}
+
+/** Returns the pitch of `row`. Rows below 0 and above 12 continue into the adjacent octaves. */
+export function getRowPitch(row: number, selectedOctave: number): Pitch {
+  const pitch = { pitch: row, octave: selectedOctave };
+  return row >= 0 && row <= UPPER_C_PITCH ? pitch : getPitch(getNoteNumber(pitch));
 }
 
 /** Returns the octave row that holds `noteNumber`, or the nearest row for a note out of range. */

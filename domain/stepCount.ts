@@ -3,7 +3,7 @@ const STEP_COUNTS = [2, 4, 6, 8, 12, 16];
 /** 16 triplet steps break the device's slides. */
 export const MAX_TRIPLET_STEP_COUNT = 12;
 
-function getAllowedStepCounts(isTriplet: boolean): number[] {
+export function getAllowedStepCounts(isTriplet: boolean): number[] {
   return isTriplet ? STEP_COUNTS.filter((count) => count <= MAX_TRIPLET_STEP_COUNT) : STEP_COUNTS;
 }
 

@@ -10,12 +10,19 @@ import {
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** The accessibility label. */
   readonly label: string;
+  /** Defaults to `disabled`. False for a read-only control that must stay legible. */
+  readonly isDimmed?: boolean;
   readonly style?: StyleProp<ViewStyle>;
   readonly children?: ReactNode;
 }
 
 /** The base of every tappable control: a required label, and pressed and disabled feedback. */
-export function Touchable({ label, style, ...pressableProps }: TouchableProps): ReactElement {
+export function Touchable({
+  label,
+  isDimmed,
+  style,
+  ...pressableProps
+}: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"
@@ -23,7 +30,7 @@ export function Touchable({ label, style, ...pressableProps }: TouchableProps): 
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
+        (isDimmed ?? pressableProps.disabled) && styles.disabled,
       ]}
       {...pressableProps}
     />

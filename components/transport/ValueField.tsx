@@ -1,0 +1,119 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { toolStyles } from '@/components/editor/ToolButton';
+import { AppText } from '@/components/ui/AppText';
+import { useTheme } from '@/hooks/useTheme';
+import { playImpactHaptic } from '@/services/haptics';
+
+const DRAG_THRESHOLD = 6;
+const HOLD_MS = 450;
+
+export interface ValueFieldProps {
+  /** The accessibility label, and the prefix of the gestures' test ids. */
+  readonly label: string;
+  readonly caption: string;
+  readonly valueText: string;
+  readonly disabled: boolean;
+  readonly onTap: () => void;
+  readonly onHold: () => void;
+  readonly onDragStart: () => void;
+  /** `distance` is in points from the start of the drag. Up and right are positive. */
+  readonly onDrag: (distance: number) => void;
+  readonly onDragEnd?: (isCompleted: boolean) => void;
+  /** A screen reader's increment or decrement. */
+  readonly onAdjust: (direction: 1 | -1) => void;
+}
+
+/** A number set by tap, drag, trackpad scroll or hold. One touch is only ever one of these. */
+export function ValueField({
+  label,
+  caption,
+  valueText,
+  disabled,
+  onTap,
+  onHold,
+  onDragStart,
+  onDrag,
+  onDragEnd,
+  onAdjust,
+}: ValueFieldProps): ReactElement {
+  const { colors } = useTheme();
+  const [isPressed, setIsPressed] = useState(false);
+
+  const drag = Gesture.Pan()
+    .withTestId(`${label}-drag`)
+    .enabled(!disabled)
+    .runOnJS(true)
+    .minDistance(DRAG_THRESHOLD)
+    .enableTrackpadTwoFingerGesture(true)
+    .onBegin(() => setIsPressed(true))
+    .onStart(onDragStart)
+    .onUpdate(({ translationX, translationY }) =>
+      onDrag(Math.abs(translationX) > Math.abs(translationY) ? translationX : -translationY),
+    )
+    .onEnd((_, isCompleted) => onDragEnd?.(isCompleted))
+    .onFinalize(() => setIsPressed(false));
+  const hold = Gesture.LongPress()
+    .withTestId(`${label}-hold`)
+    .enabled(!disabled)
+    .runOnJS(true)
+    .minDuration(HOLD_MS)
+    .onStart(() => {
+      playImpactHaptic();
+      onHold();
+    });
+  const tap = Gesture.Tap()
+    .withTestId(`${label}-tap`)
+    .enabled(!disabled)
+    .runOnJS(true)
+    .maxDistance(DRAG_THRESHOLD)
+    .onStart(onTap);
+
+  const actions: Record<string, () => void> = {
+    increment: () => onAdjust(1),
+    decrement: () => onAdjust(-1),
+    activate: onHold,
+  };
+
+  return (
+    <GestureDetector gesture={Gesture.Race(drag, hold, tap)}>
+      <View
+        accessible
+        collapsable={false}
+        role="slider"
+        aria-label={label}
+        aria-valuetext={valueText}
+        aria-disabled={disabled}
+        accessibilityActions={Object.keys(actions).map((name) => ({ name }))}
+        onAccessibilityAction={({ nativeEvent }) => {
+          if (!disabled) actions[nativeEvent.actionName]?.();
+        }}
+        style={[
+          toolStyles.card,
+          { backgroundColor: disabled ? colors.inset : colors.control },
+          { borderColor: isPressed ? colors.tint : colors.border },
+        ]}
+      >
+        <AppText
+          font="monoBold"
+          color={isPressed ? 'tint' : 'text'}
+          isFixedSize
+          style={[styles.value, valueText.length > 3 && styles.longValue]}
+        >
+          {valueText}
+        </AppText>
+        <AppText font="semibold" color="textSecondary" isFixedSize style={styles.caption}>
+          {caption}
+        </AppText>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { fontSize: 21, lineHeight: 24 },
+  longValue: { fontSize: 14, letterSpacing: -0.8 },
+  caption: { fontSize: 9.5, lineHeight: 12, letterSpacing: 0.6 },
+});

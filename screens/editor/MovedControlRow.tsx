@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+
+import type { MovableControl } from '@/components/editor/editorLayout';
+import { ListRow } from '@/components/ui/ListRow';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useSheets } from '@/hooks/useSheets';
+import { useEditorStore, useSettingsStore, useStores, useTransportStore } from '@/hooks/useStores';
+
+import { RandomSheet } from './RandomSheet';
+
+/** The menu's row for a control that does not fit into the editor's current size. */
+export function MovedControlRow({ name }: { readonly name: MovableControl }): ReactElement {
+  const { showSheet, closeSheet } = useSheets();
+  const editor = useStores().editorStore.getState();
+  const isLocked = useEditorStore((state) => state.isLocked);
+  const canRedo = useEditorStore((state) => state.history.redoEntries.length > 0);
+  const { settings, updateSettings } = useSettingsStore((state) => state);
+  const bpm = useTransportStore((state) => state.bpm);
+  const isHostControlled = useTransportStore((state) => state.clockSource === 'host');
+  const tapTempo = useTransportStore((state) => state.tapTempo);
+
+  const getEditProps = (edit: () => void): { disabled: boolean; onPress: () => void } => ({
+    disabled: isLocked,
+    onPress: () => {
+      closeSheet();
+      edit();
+    },
+  });
+
+  switch (name) {
+    case 'random':
+      return (
+        <ListRow
+          icon="shuffle"
+          title="Random"
+          {...getEditProps(() => showSheet(<RandomSheet />))}
+        />
+      );
+    case 'clear':
+      return <ListRow icon="trash-2" title="Clear" {...getEditProps(editor.clearPattern)} />;
+    case 'tie':
+      return <ListRow icon="link" title="Tie" {...getEditProps(editor.enterTie)} />;
+    case 'redo':
+      return (
+        <ListRow
+          icon="rotate-cw"
+          title="Redo"
+          {...getEditProps(editor.redo)}
+          disabled={isLocked || !canRedo}
+        />
+      );
+    case 'tap':
+      return (
+        <ListRow
+          icon="activity"
+          title="Tap tempo"
+          label="Tap tempo"
+          value={isHostControlled ? 'Set by the host' : `${bpm} BPM`}
+          disabled={isLocked || isHostControlled}
+          onPress={() => tapTempo(performance.now())}
+        />
+      );
+    case 'monitor':
+      return (
+        <SwitchRow
+          icon="headphones"
+          title="Monitor"
+          value={settings.isMonitorEnabled}
+          onValueChange={(isMonitorEnabled) => updateSettings({ isMonitorEnabled })}
+        />
+      );
+    case 'advance':
+      return (
+        <SwitchRow
+          icon="chevrons-right"
+          title="Advance"
+          value={settings.isAdvanceEnabled}
+          onValueChange={(isAdvanceEnabled) => updateSettings({ isAdvanceEnabled })}
+        />
+      );
+  }
+}
