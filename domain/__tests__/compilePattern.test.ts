@@ -4,7 +4,7 @@ import { compilePattern, getDeviceVelocity } from '../compilePattern';
 import { packStepTable } from '../packStepTable';
 import { CLEARED_STEP, isNoteStep, type Pattern } from '../pattern';
 
-import { parsePattern } from '@/test/engine/support/parsePattern';
+import { parsePattern } from '@/test/support/parsePattern';
 import { patternArbitrary } from '@/test/support/arbitraries';
 
 const compile = (pattern: Pattern) => compilePattern(pattern, { unaccentedVelocity: 100 });

@@ -4,7 +4,7 @@ import { parseMidi } from 'midi-file';
 import { encodeMidiFile } from '../midiFile';
 
 import { getNoteSpans, readMidiFileNotes } from '@/test/engine/support/notes';
-import { parsePattern } from '@/test/engine/support/parsePattern';
+import { parsePattern } from '@/test/support/parsePattern';
 import { patternArbitrary } from '@/test/support/arbitraries';
 
 test('writes format 0 at 96 PPQ with the pattern’s tempo', () => {

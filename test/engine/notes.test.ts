@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { EngineScript, startPattern, STEP_FRAMES } from './support/EngineScript';
 import { getNoteSpans, pairEngineNotes, pairNotes } from './support/notes';
-import { parsePattern } from './support/parsePattern';
+import { parsePattern } from '@/test/support/parsePattern';
 
 import { getDeviceVelocity } from '@/domain/compilePattern';
 import { patternArbitrary } from '@/test/support/arbitraries';

@@ -10,7 +10,7 @@ import {
   trackPitch,
 } from './support/audioAnalysis';
 import { EngineScript, SAMPLE_RATE, startPattern } from './support/EngineScript';
-import { parsePattern } from './support/parsePattern';
+import { parsePattern } from '@/test/support/parsePattern';
 
 import { MAX_NOTE_NUMBER, MIN_NOTE_NUMBER } from '@/domain/pitch';
 import { patternArbitrary } from '@/test/support/arbitraries';
