@@ -1,6 +1,6 @@
-import { findBlockFault } from './patternBlock';
-
 import { PATTERN_COUNT } from '@/domain/pattern';
+
+import { findBlockFault } from './patternBlock';
 
 export const SYSEX_START = 0xf0;
 export const SYSEX_END = 0xf7;

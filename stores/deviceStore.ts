@@ -1,5 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { BankRepository } from '@/services/BankRepository';
+import { DeviceConnection, type ConnectionState } from '@/services/device/DeviceConnection';
+import type { MidiPort } from '@/services/MidiPort';
+
 import type { BankListStore } from './bankListStore';
 import { createConnectionActions } from './device/connectionActions';
 import type { DeviceContext } from './device/DeviceContext';
@@ -11,10 +15,6 @@ import { TransferRunner } from './device/TransferRunner';
 import type { EditorStore } from './editorStore';
 import type { SettingsStore } from './settingsStore';
 import type { ToastStore } from './toastStore';
-
-import type { BankRepository } from '@/services/BankRepository';
-import { DeviceConnection, type ConnectionState } from '@/services/device/DeviceConnection';
-import type { MidiPort } from '@/services/MidiPort';
 
 export type { DeviceState, DeviceStatus } from './device/deviceState';
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { AppText } from '../ui/AppText';
-
 import { SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
+
+import { AppText } from '../ui/AppText';
 
 const STEPS = [
   'Switch the TD-3 on.',

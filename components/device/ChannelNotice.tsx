@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useDeviceStore, useSettingsStore } from '@/hooks/useStores';
+
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
-
-import { useDeviceStore, useSettingsStore } from '@/hooks/useStores';
 
 /** Renders nothing unless the device listens on another channel than notes are sent on. */
 export function ChannelNotice(): ReactElement | null {

@@ -2,15 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
-import { Sheet } from '../ui/Sheet';
+import { useSheets } from '@/hooks/useSheets';
+import { useDeviceStore } from '@/hooks/useStores';
 
 import { ConnectionHelp } from './ConnectionHelp';
 import { describeConnection } from './describeConnection';
-
-import { useSheets } from '@/hooks/useSheets';
-import { useDeviceStore } from '@/hooks/useStores';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
 
 interface ConnectSheetProps {
   /** The action that needs a device. Its button is enabled once one connects. */

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 
-import { Button } from '../ui/Button';
-
-import { CableGuide } from './CableGuide';
-
 import { SPACING } from '@/constants/layout';
 import { useDeviceStore } from '@/hooks/useStores';
+
+import { CableGuide } from './CableGuide';
+import { Button } from '../ui/Button';
 
 /** What to do next in the current status. Renders nothing while connecting or connected. */
 export function ConnectionHelp(): ReactElement | null {

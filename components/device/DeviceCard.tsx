@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { AppText } from '../ui/AppText';
-import { GradientBackground } from '../ui/GradientBackground';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { useDeviceStore, useSettingsStore } from '@/hooks/useStores';
 
 import { ConnectionHelp } from './ConnectionHelp';
 import { describeConnection } from './describeConnection';
-
-import { RADIUS, SPACING } from '@/constants/layout';
-import { useDeviceStore, useSettingsStore } from '@/hooks/useStores';
+import { AppText } from '../ui/AppText';
+import { GradientBackground } from '../ui/GradientBackground';
 
 /** The connected model, or why there is none. */
 export function DeviceCard(): ReactElement {

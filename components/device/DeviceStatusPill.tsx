@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../ui/AppText';
-import { Icon, type IconName } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
-
 import type { ColorName } from '@/constants/colors';
 import { RADIUS, SPACING, TOUCH_SIZE } from '@/constants/layout';
 import { useDeviceStore } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 import type { DeviceStatus } from '@/stores/deviceStore';
+
+import { AppText } from '../ui/AppText';
+import { Icon, type IconName } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 
 const PILL_HEIGHT = 34;
 

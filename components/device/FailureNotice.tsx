@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useDeviceStore } from '@/hooks/useStores';
+
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
-
-import { useDeviceStore } from '@/hooks/useStores';
 
 /** The last transfer's failure. `RecoveryNotice` shows one that offers Resume and Restore. */
 export function FailureNotice(): ReactElement | null {

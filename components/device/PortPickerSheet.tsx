@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
+import { useSheets } from '@/hooks/useSheets';
+import { useDeviceStore } from '@/hooks/useStores';
+import type { MidiPortInfo } from '@/services/MidiPort';
+
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
-
-import { useSheets } from '@/hooks/useSheets';
-import { useDeviceStore } from '@/hooks/useStores';
-import type { MidiPortInfo } from '@/services/MidiPort';
 
 export type PortDirection = MidiPortInfo['direction'];
 

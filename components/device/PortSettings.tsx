@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { useSheets } from '@/hooks/useSheets';
+import { useDeviceStore, useServices } from '@/hooks/useStores';
+
+import { formatPortName, PortPickerSheet, type PortDirection } from './PortPickerSheet';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SwitchRow } from '../ui/SwitchRow';
-
-import { formatPortName, PortPickerSheet, type PortDirection } from './PortPickerSheet';
-
-import { useSheets } from '@/hooks/useSheets';
-import { useDeviceStore, useServices } from '@/hooks/useStores';
 
 export function PortSettings(): ReactElement {
   const { midiPort } = useServices();

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useSheets } from '@/hooks/useSheets';
+import { useDeviceStore, useStores } from '@/hooks/useStores';
+
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Notice } from '../ui/Notice';
-
-import { useSheets } from '@/hooks/useSheets';
-import { useDeviceStore, useStores } from '@/hooks/useStores';
 
 /** Offers Resume and Restore for an interrupted Send bank. */
 export function RecoveryNotice(): ReactElement | null {

@@ -2,13 +2,12 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SectionLabel } from '../ui/SectionLabel';
-
-import { SavedBankRow } from './SavedBankRow';
-
 import { SPACING } from '@/constants/layout';
 import type { BankSummary } from '@/domain/bank';
 import { useBankListStore } from '@/hooks/useStores';
+
+import { SavedBankRow } from './SavedBankRow';
+import { SectionLabel } from '../ui/SectionLabel';
 
 /** A new backup is inserted at the top, where it must not push the header out of view. */
 const KEEP_SCROLL_OFFSET = { disabled: true };

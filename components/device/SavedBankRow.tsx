@@ -1,18 +1,17 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MiniRoll } from '../bank/MiniRoll';
-import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
-
-import { describeBank } from './describeBank';
-
 import { ROLL_COLORS } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { BankSummary } from '@/domain/bank';
 import { useEditorStore } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
+
+import { describeBank } from './describeBank';
+import { MiniRoll } from '../bank/MiniRoll';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 
 interface SavedBankRowProps {
   readonly summary: BankSummary;

@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '../ui/Button';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { Notice } from '../ui/Notice';
-
-import { SlotMap } from './SlotMap';
-
 import { PATTERN_COUNT } from '@/domain/pattern';
 import { useSheets } from '@/hooks/useSheets';
 import { useDeviceStore } from '@/hooks/useStores';
 import { formatPatternCount } from '@/services/device/describeFailure';
 import { omitClearedPatterns, type BankSendPlan } from '@/services/device/sendBank';
+
+import { SlotMap } from './SlotMap';
+import { Button } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { Notice } from '../ui/Notice';
 
 export function SendBankSheet({ plan }: { readonly plan: BankSendPlan }): ReactElement {
   const { closeSheet } = useSheets();

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../ui/AppText';
-
 import { RADIUS, SPACING } from '@/constants/layout';
 import {
   formatPatternAddress,
@@ -12,6 +10,8 @@ import {
   SLOTS_PER_SECTION,
 } from '@/domain/pattern';
 import { useTheme } from '@/hooks/useTheme';
+
+import { AppText } from '../ui/AppText';
 
 const SLOTS = Array.from({ length: SLOTS_PER_SECTION }, (_, index) => index + 1);
 

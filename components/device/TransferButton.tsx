@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../ui/AppText';
-import { Icon, type IconName } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
-
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useRootSize } from '@/hooks/useRootSize';
 import { useDeviceStore } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
+
+import { AppText } from '../ui/AppText';
+import { Icon, type IconName } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 
 /** In a narrower column, three buttons cannot hold their full text on one line. */
 const MIN_FULL_TEXT_WIDTH = 380;

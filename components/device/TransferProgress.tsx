@@ -2,15 +2,15 @@ import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
-import { ProgressBar } from '../ui/ProgressBar';
-
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useDeviceStore } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 import { useVisibilityTransition } from '@/hooks/useVisibilityTransition';
 import type { Progress, TransferKind } from '@/stores/device/deviceState';
+
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { ProgressBar } from '../ui/ProgressBar';
 
 const TITLES: Record<TransferKind, string> = {
   backup: 'Backing up',
@@ -33,7 +33,8 @@ function ProgressCard({ progress }: { readonly progress: Progress }): ReactEleme
   const cancelTransfer = useDeviceStore((state) => state.cancelTransfer);
   // The fade keeps a transfer of a few milliseconds from flashing.
   const { progress: opacity } = useVisibilityTransition(true);
-  const title = TITLES[progress.kind];
+  const isSafetyBackup = progress.kind === 'sendPattern' && progress.phase !== 'writing';
+  const title = isSafetyBackup ? 'Backing up first' : TITLES[progress.kind];
 
   return (
     <Animated.View

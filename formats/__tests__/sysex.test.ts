@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
-import { encodePatternBlock } from '../patternBlock';
-import * as sysex from '../sysex';
-
 import { createClearedPattern } from '@/domain/pattern';
 import { patternArbitrary } from '@/test/support/arbitraries';
+
+import { encodePatternBlock } from '../patternBlock';
+import * as sysex from '../sysex';
 
 const SEED = 303;
 const BLOCK = encodePatternBlock(createClearedPattern(0));

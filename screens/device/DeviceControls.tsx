@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useSendBank } from './useSendBank';
-import { useSendPattern } from './useSendPattern';
-
 import { ChannelNotice } from '@/components/device/ChannelNotice';
 import { DeviceCard } from '@/components/device/DeviceCard';
 import { FailureNotice } from '@/components/device/FailureNotice';
@@ -16,6 +13,9 @@ import { formatPatternAddress, PATTERN_COUNT } from '@/domain/pattern';
 import { useSheets } from '@/hooks/useSheets';
 import { useEditorStore, useStores } from '@/hooks/useStores';
 import { createDatedBankName } from '@/services/device/backup';
+
+import { useSendBank } from './useSendBank';
+import { useSendPattern } from './useSendPattern';
 
 /** Everything on the Device screen but the saved banks. */
 export function DeviceControls(): ReactElement {

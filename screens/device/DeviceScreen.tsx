@@ -3,8 +3,6 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { DeviceControls } from './DeviceControls';
-
 import { DeviceStatusPill } from '@/components/device/DeviceStatusPill';
 import { SavedBankList } from '@/components/device/SavedBankList';
 import { TransferProgress } from '@/components/device/TransferProgress';
@@ -14,6 +12,8 @@ import type { BankSummary } from '@/domain/bank';
 import { useRootSize } from '@/hooks/useRootSize';
 import { useDeviceStore, useStores } from '@/hooks/useStores';
 import type { TabNavigation } from '@/navigation/tabs';
+
+import { DeviceControls } from './DeviceControls';
 
 export function DeviceScreen(): ReactElement {
   const navigation = useNavigation<TabNavigation>();

@@ -1,9 +1,9 @@
-import { useConnectedAction } from './useConnectedAction';
-
 import { SendBankSheet } from '@/components/device/SendBankSheet';
 import type { Bank } from '@/domain/bank';
 import { useSheets } from '@/hooks/useSheets';
 import { useDeviceStore } from '@/hooks/useStores';
+
+import { useConnectedAction } from './useConnectedAction';
 
 /** Returns a function that compares `bank` with the device and asks before it sends the changes. */
 export function useSendBank(): (bank: Bank) => void {

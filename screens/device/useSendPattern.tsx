@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
 
-import { useConnectedAction } from './useConnectedAction';
-
 import { formatPatternAddress } from '@/domain/pattern';
 import { useStores } from '@/hooks/useStores';
+
+import { useConnectedAction } from './useConnectedAction';
 
 /** Returns a function that sends the open pattern, or shows how to connect. */
 export function useSendPattern(): () => void {

@@ -1,6 +1,5 @@
 import { MidiAccessDeniedError, type MidiPort, type MidiPortInfo } from '../MidiPort';
 import type { Unsubscribe } from '../Unsubscribe';
-
 import { DeviceSession } from './DeviceSession';
 import { identifyDevice } from './identifyDevice';
 import { isTd3Name, type PortPair } from './ports';

@@ -1,5 +1,4 @@
 import type { MidiPortInfo } from '../MidiPort';
-
 import {
   findListedPort,
   findSiblingPort,

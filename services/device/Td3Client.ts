@@ -1,9 +1,3 @@
-import type { MidiPort } from '../MidiPort';
-import type { Unsubscribe } from '../Unsubscribe';
-
-import { DeviceError } from './errors';
-import { startTimeout } from './startTimeout';
-
 import {
   decodeReply,
   encodeConfigurationRequest,
@@ -15,6 +9,11 @@ import {
   type Reply,
 } from '@/formats/sysex';
 import { SysexParser } from '@/formats/sysexParser';
+
+import type { MidiPort } from '../MidiPort';
+import type { Unsubscribe } from '../Unsubscribe';
+import { DeviceError } from './errors';
+import { startTimeout } from './startTimeout';
 
 export const REPLY_TIMEOUT_MS = 3000;
 /** The configuration is optional, so a device that omits it must not delay the connection. */

@@ -1,9 +1,8 @@
-import type { BankRepository } from '../BankRepository';
+import type { Bank, BankContent } from '@/domain/bank';
 
+import type { BankRepository } from '../BankRepository';
 import type { DeviceSession } from './DeviceSession';
 import { TransferCancelledError } from './errors';
-
-import type { Bank, BankContent } from '@/domain/bank';
 
 export interface TransferStep {
   readonly phase: 'reading' | 'saving' | 'writing';

@@ -1,11 +1,11 @@
 import { format } from 'date-fns/format';
 
-import type { DeviceIdentity } from './identifyDevice';
-import type { Transfer } from './Transfer';
-
 import type { Bank, BankContent } from '@/domain/bank';
 import { PATTERN_COUNT } from '@/domain/pattern';
 import { decodePatternBlock } from '@/formats/patternBlock';
+
+import type { DeviceIdentity } from './identifyDevice';
+import type { Transfer } from './Transfer';
 
 const SAVING_STEP = {
   phase: 'saving',

@@ -1,3 +1,5 @@
+import { formatPatternAddress } from '@/domain/pattern';
+
 import {
   DeviceChangedError,
   DeviceError,
@@ -5,8 +7,6 @@ import {
   type DeviceErrorReason,
 } from './errors';
 import type { WriteLog } from './Transfer';
-
-import { formatPatternAddress } from '@/domain/pattern';
 
 export interface FailureText {
   /** What happened, and what it did to the device. */

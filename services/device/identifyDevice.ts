@@ -1,8 +1,8 @@
+import type { DeviceConfiguration } from '@/formats/sysex';
+
 import { DeviceError } from './errors';
 import { isTd3Name } from './ports';
 import type { Td3Client } from './Td3Client';
-
-import type { DeviceConfiguration } from '@/formats/sysex';
 
 export type DeviceModel = 'TD-3' | 'TD-3-MO';
 

@@ -1,11 +1,10 @@
-import type { BankRepository } from '../BankRepository';
+import { areBlocksEqual, encodePatternBlock } from '@/formats/patternBlock';
 
+import type { BankRepository } from '../BankRepository';
 import { readAllBlocks } from './backup';
 import { DeviceChangedError } from './errors';
 import type { Transfer } from './Transfer';
 import { getRequiredWrites, writeBlocksSafely } from './writeBlocks';
-
-import { areBlocksEqual, encodePatternBlock } from '@/formats/patternBlock';
 
 export interface InterruptedSend {
   readonly bankName: string;

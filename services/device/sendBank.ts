@@ -1,11 +1,11 @@
+import type { Bank } from '@/domain/bank';
+import { isClearedPattern } from '@/domain/pattern';
+import { encodePatternBlock } from '@/formats/patternBlock';
+
 import { commitSafetyBackup, readAllBlocks } from './backup';
 import type { DeviceSession } from './DeviceSession';
 import type { Transfer } from './Transfer';
 import { getRequiredWrites, writeBlocksSafely, type BlockWrite } from './writeBlocks';
-
-import type { Bank } from '@/domain/bank';
-import { isClearedPattern } from '@/domain/pattern';
-import { encodePatternBlock } from '@/formats/patternBlock';
 
 /** What the confirmation shows, and what is sent if the user accepts it. */
 export interface BankSendPlan {

@@ -1,8 +1,8 @@
+import { areBlocksEqual } from '@/formats/patternBlock';
+
 import { commitSafetyBackup, readAllBlocks } from './backup';
 import { DeviceError } from './errors';
 import type { Transfer } from './Transfer';
-
-import { areBlocksEqual } from '@/formats/patternBlock';
 
 export interface BlockWrite {
   readonly patternIndex: number;

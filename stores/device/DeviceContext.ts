@@ -1,10 +1,9 @@
-import type { EditorStore } from '../editorStore';
-import type { Toast } from '../toastStore';
-
-import type { DeviceData } from './deviceState';
-
 import type { DeviceConnection } from '@/services/device/DeviceConnection';
 import type { TransferStorage } from '@/services/device/Transfer';
+
+import type { EditorStore } from '../editorStore';
+import type { Toast } from '../toastStore';
+import type { DeviceData } from './deviceState';
 
 /** What the parts of the device store share. */
 export interface DeviceContext {

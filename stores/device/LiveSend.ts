@@ -1,8 +1,3 @@
-import type { EditorState } from '../editorStore';
-
-import type { DeviceContext } from './DeviceContext';
-import { describeBackup } from './transferActions';
-
 import { formatPatternAddress } from '@/domain/pattern';
 import { areBlocksEqual, encodePatternBlock } from '@/formats/patternBlock';
 import { describeFailure } from '@/services/device/describeFailure';
@@ -10,6 +5,10 @@ import type { DeviceSession } from '@/services/device/DeviceSession';
 import { LiveSender } from '@/services/device/LiveSender';
 import type { Transfer } from '@/services/device/Transfer';
 import type { Unsubscribe } from '@/services/Unsubscribe';
+
+import type { DeviceContext } from './DeviceContext';
+import { describeBackup } from './transferActions';
+import type { EditorState } from '../editorStore';
 
 /** Passes the editor's edits to the current session's `LiveSender`, and reports the outcome. */
 export class LiveSend {

@@ -1,6 +1,3 @@
-import type { DeviceContext } from './DeviceContext';
-import type { TransferRunner } from './TransferRunner';
-
 import { readAllBlocks } from '@/services/device/backup';
 import { describeFailure } from '@/services/device/describeFailure';
 import { DeviceChangedError } from '@/services/device/errors';
@@ -12,6 +9,9 @@ import {
   type RecoveryKind,
 } from '@/services/device/interruptedSend';
 import { Transfer } from '@/services/device/Transfer';
+
+import type { DeviceContext } from './DeviceContext';
+import type { TransferRunner } from './TransferRunner';
 
 /** Keeps the Resume and Restore offers true, and carries them out. */
 export class SendRecovery {

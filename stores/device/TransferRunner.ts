@@ -1,11 +1,11 @@
-import type { DeviceContext } from './DeviceContext';
-import type { Progress, TransferKind } from './deviceState';
-
 import { PATTERN_COUNT } from '@/domain/pattern';
 import { describeFailure } from '@/services/device/describeFailure';
 import type { DeviceSession } from '@/services/device/DeviceSession';
 import { DeviceError, TransferCancelledError } from '@/services/device/errors';
 import { Transfer, type WriteLog } from '@/services/device/Transfer';
+
+import type { DeviceContext } from './DeviceContext';
+import type { Progress, TransferKind } from './deviceState';
 
 export interface TransferRequest<Result> {
   readonly kind: TransferKind;

@@ -1,9 +1,8 @@
-import type { SettingsStore } from '../settingsStore';
+import { MidiAccessDeniedError, type MidiPort } from '@/services/MidiPort';
 
+import type { SettingsStore } from '../settingsStore';
 import type { DeviceContext } from './DeviceContext';
 import type { ConnectionActions } from './deviceState';
-
-import { MidiAccessDeniedError, type MidiPort } from '@/services/MidiPort';
 
 export function createConnectionActions(
   { connection, getData, setData, showToast }: DeviceContext,

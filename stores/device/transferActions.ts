@@ -1,8 +1,3 @@
-import type { DeviceContext } from './DeviceContext';
-import type { TransferActions } from './deviceState';
-import type { SendRecovery } from './SendRecovery';
-import type { TransferRunner } from './TransferRunner';
-
 import type { Bank } from '@/domain/bank';
 import { formatPatternAddress, PATTERN_COUNT } from '@/domain/pattern';
 import { encodePatternBlock } from '@/formats/patternBlock';
@@ -10,6 +5,11 @@ import { backUpDevice, readBankContent } from '@/services/device/backup';
 import { formatPatternCount } from '@/services/device/describeFailure';
 import { executeBankSend, planBankSend, type BankSendPlan } from '@/services/device/sendBank';
 import { writeBlocksSafely } from '@/services/device/writeBlocks';
+
+import type { DeviceContext } from './DeviceContext';
+import type { TransferActions } from './deviceState';
+import type { SendRecovery } from './SendRecovery';
+import type { TransferRunner } from './TransferRunner';
 
 export function createTransferActions(
   { editorStore, setData, showToast }: DeviceContext,

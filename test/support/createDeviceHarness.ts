@@ -1,5 +1,3 @@
-import { createTestBankRepository, type TestBankRepository } from './createTestBankRepository';
-
 import { FakeMidiPort } from '@/dev/fakes/FakeMidiPort';
 import { FakeSettingsStorage } from '@/dev/fakes/FakeSettingsStorage';
 import { FakeTd3 } from '@/dev/fakes/FakeTd3';
@@ -15,6 +13,8 @@ import { createEditorStore } from '@/stores/editorStore';
 import { loadWorkingBank } from '@/stores/loadWorkingBank';
 import { createSettingsStore } from '@/stores/settingsStore';
 import { createToastStore } from '@/stores/toastStore';
+
+import { createTestBankRepository, type TestBankRepository } from './createTestBankRepository';
 
 export interface DeviceHarnessOptions {
   td3?: FakeTd3;

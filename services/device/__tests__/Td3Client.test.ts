@@ -1,7 +1,7 @@
-import { Td3Client } from '../Td3Client';
-
 import { FakeMidiPort } from '@/dev/fakes/FakeMidiPort';
 import { FakeTd3, type FakeTd3Options } from '@/dev/fakes/FakeTd3';
+
+import { Td3Client } from '../Td3Client';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
