@@ -1,8 +1,7 @@
-import { getDocumentAsync } from 'expo-document-picker';
-import { Platform } from 'react-native';
-
 import type { ExportedFile, FileExchange, PickedFile } from '@/services/FileExchange';
 import { SystemFileExchange } from '@/services/files/SystemFileExchange';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
 
 /** The browser reads an object URL after the click returns, so revoking it is deferred. */
 const REVOKE_DELAY_MS = 60_000;

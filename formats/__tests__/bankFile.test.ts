@@ -1,7 +1,8 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
+import * as edits from '@/domain/edits';
 import { createClearedPattern } from '@/domain/pattern';
-import { bankContentArbitrary } from '@/test/support/arbitraries';
+import { bankContentArbitrary, stepArbitrary } from '@/test/support/arbitraries';
 import {
   concatBytes,
   createSeqFile,
@@ -41,6 +42,38 @@ describe('.sqs', () => {
         expect({ ...decoded, patterns: decoded.patterns.map(omitSourceBlock) }).toEqual(content);
       }),
       { seed: 303, numRuns: 20 },
+    );
+  });
+
+  test('an imported bank round-trips after any edits', () => {
+    const stepIndex = fc.nat(15);
+    const editArbitrary = fc.oneof(
+      fc.tuple(fc.constant(edits.setNote), stepIndex, stepArbitrary),
+      fc.tuple(fc.constantFrom(edits.setRest, edits.toggleTie), stepIndex),
+      fc.tuple(
+        fc.constant(edits.setFlag),
+        fc.constantFrom('accent', 'slide'),
+        fc.array(stepIndex),
+        fc.boolean(),
+      ),
+      fc.tuple(fc.constant(edits.transposePattern), fc.constantFrom(-1, 1)),
+      fc.tuple(fc.constant(edits.setStepCount), fc.constantFrom(2, 4, 6, 8, 12, 16)),
+      fc.tuple(fc.constant(edits.setTriplet), fc.boolean()),
+      fc.tuple(fc.constant(edits.clearPattern)),
+    );
+    const imported = decodeBankFile(SAMPLE_SQS);
+
+    fc.assert(
+      fc.property(fc.array(fc.tuple(fc.nat(7), editArbitrary), { minLength: 10 }), (actions) => {
+        const patterns = [...imported.patterns];
+        for (const [patternIndex, [applyEdit, ...parameters]] of actions) {
+          const result = Reflect.apply(applyEdit, null, [patterns[patternIndex], ...parameters]);
+          if (typeof result !== 'string') patterns[patternIndex] = result;
+        }
+        const decoded = decodeBankFile(encodeSqsFile({ ...imported, patterns }));
+        expect(decoded.patterns.map(omitSourceBlock)).toEqual(patterns.map(omitSourceBlock));
+      }),
+      { seed: 303, numRuns: 50 },
     );
   });
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { compilePattern } from '@/domain/compilePattern';
 import { CLEARED_STEP, createClearedPattern } from '@/domain/pattern';

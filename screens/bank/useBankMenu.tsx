@@ -5,8 +5,8 @@ import { NamePromptSheet } from '@/components/ui/NamePromptSheet';
 import type { Bank } from '@/domain/bank';
 import { useSheets } from '@/hooks/useSheets';
 import { useStores } from '@/hooks/useStores';
+import { useSendBank } from '@/screens/device/useSendBank';
 
-import { useSendBank } from '../device/useSendBank';
 import { useOpenInEditor } from './useOpenInEditor';
 
 /** Returns a function that shows the actions of `bank`. */

@@ -128,3 +128,35 @@ test('a device pattern that the saved bank also holds is exported at its tempo',
 
   expect(fileExchange.sharedFiles[0].bytes).toEqual(encodeMidiFile(LIVE_BANK.patterns[1]));
 });
+
+describe('the editor’s menu', () => {
+  async function exportOpenPattern() {
+    await openTab('Editor');
+    await press('Menu');
+    await press('Export pattern as .mid');
+  }
+
+  test('exports the pattern on screen at once while offline', async () => {
+    const { fileExchange } = await renderBankScreen();
+
+    await exportOpenPattern();
+
+    expect(fileExchange.sharedFiles).toMatchObject([
+      { name: 'Live I-A-1.mid', bytes: encodeMidiFile(LIVE_BANK.patterns[0]) },
+    ]);
+  });
+
+  test.each([
+    ['Saved bank', LIVE_BANK],
+    ['Device', DEVICE_BANK],
+  ])('asks for the source while connected: %s', async (sourceName, expectedBank) => {
+    const { fileExchange } = await renderConnected();
+
+    await exportOpenPattern();
+    await press(sourceName);
+
+    expect(fileExchange.sharedFiles).toMatchObject([
+      { bytes: encodeMidiFile(expectedBank.patterns[0]) },
+    ]);
+  });
+});

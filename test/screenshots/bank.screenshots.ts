@@ -6,9 +6,9 @@ import type { Pattern } from '@/domain/pattern';
 import { encodeSqsFile } from '@/formats/bankFile';
 import { encodePatternBlock } from '@/formats/patternBlock';
 
+import { defineState } from './support/defineState';
 import { importFiles } from '../browser/support/importFiles';
 import { openTab, tapButton } from '../browser/support/preview';
-import { defineState } from './support/defineState';
 
 const BANK_NAME = 'Warehouse set';
 const LONGEST_BANK_NAME = 'Warehouse party, second room, Sunday 6am';
@@ -119,4 +119,20 @@ defineState('bank-delete', (page) => chooseBankAction(page, 'Delete bank'));
 
 defineState('bank-import-failed', openDemoBank, {
   beforeCapture: (page) => importFiles(page, { name: 'Set.sqs', bytes: DEMO_FILE.slice(0, 1300) }),
+});
+
+defineState('editor-export-source', async (page) => {
+  await page.getByText('Connected').waitFor();
+  await tapButton(page, 'Menu');
+  await tapButton(page, 'Export pattern as .mid');
+});
+
+defineState('bank-reading-device', async (page) => {
+  await openConnected(page);
+  // Replies slow enough that the read outlasts every capture.
+  await page.evaluate(() => {
+    citricDev.detachDevice();
+    citricDev.services.midiPort.attachDevice(new citricDev.FakeTd3({ readDelayMs: 500 }));
+  });
+  await page.getByText('Comparing with the device…').waitFor();
 });

@@ -1,11 +1,11 @@
 import type { BankContent } from '@/domain/bank';
 import type { Pattern } from '@/domain/pattern';
+import { encodeMidiArchive } from '@/formats/midiArchive';
+import { encodeMidiFile } from '@/formats/midiFile';
 import { encodePatternBlock } from '@/formats/patternBlock';
 import { encodeSeqFile } from '@/formats/seqFile';
 import { encodeSqsFile } from '@/formats/sqsFile';
 import { encodePatternMessage } from '@/formats/sysex';
-import { encodeMidiArchive } from '@/formats/midiArchive';
-import { encodeMidiFile } from '@/formats/midiFile';
 
 import { createSampleBankContent } from './arbitraries';
 
