@@ -1,8 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLoadBank } from './useLoadBank';
-
 import { SavedBankList } from '@/components/device/SavedBankList';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -10,6 +8,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/constants/layout';
 import { useBankListStore } from '@/hooks/useStores';
 import type { PluginProject } from '@/services/plugin/PluginProject';
+
+import { useLoadBank } from './useLoadBank';
 
 /** A virtualized list needs a height. It shrinks where the view is shorter. */
 const LIST_HEIGHT = 420;

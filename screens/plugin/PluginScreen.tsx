@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { useSheets } from '@/hooks/useSheets';
+import { EditorScreen } from '@/screens/editor/EditorScreen';
+import type { PluginProject } from '@/services/plugin/PluginProject';
+
 import { ConnectionSheet } from './ConnectionSheet';
 import { LoadBankSheet } from './LoadBankSheet';
 import { MidiOutputSheet } from './MidiOutputSheet';
 import { SaveToAppSheet } from './SaveToAppSheet';
-
-import { useSheets } from '@/hooks/useSheets';
-import { EditorScreen } from '@/screens/editor/EditorScreen';
-import type { PluginProject } from '@/services/plugin/PluginProject';
 
 /** The editor, with the menu items that stand in for the app's other tabs. */
 export function PluginScreen({ project }: { readonly project: PluginProject }): ReactElement {
@@ -29,7 +29,7 @@ export function PluginScreen({ project }: { readonly project: PluginProject }): 
           onPress: () => showSheet(<SaveToAppSheet />),
         },
         {
-          icon: 'sliders',
+          icon: 'radio',
           title: 'MIDI output',
           description: 'Channel and velocity',
           onPress: () => showSheet(<MidiOutputSheet />),

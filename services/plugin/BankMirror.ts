@@ -1,10 +1,10 @@
-import type { AppActivity } from './AppActivity';
-import { encodeSummary, type SummaryRecord } from './bankRecord';
-import type { SharedFiles } from './SharedFiles';
-
 import type { BankSummary } from '@/domain/bank';
 import type { BankRepository } from '@/services/BankRepository';
 import { createSerialQueue } from '@/services/storage/serialQueue';
+
+import type { AppActivity } from './AppActivity';
+import { encodeSummary, type SummaryRecord } from './bankRecord';
+import type { SharedFiles } from './SharedFiles';
 
 /** The pause after the last change that starts an update, while the app is in the foreground. */
 export const MIRROR_DELAY_MS = 2000;

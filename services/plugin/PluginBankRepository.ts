@@ -1,9 +1,9 @@
-import type { PluginProject } from './PluginProject';
-import type { SavedBanks } from './SavedBanks';
-
 import type { Bank, BankSummary } from '@/domain/bank';
 import { getPatternIndex, type Pattern } from '@/domain/pattern';
 import type { BankRepository, EditorSelection, SendRecord } from '@/services/BankRepository';
+
+import type { PluginProject } from './PluginProject';
+import type { SavedBanks } from './SavedBanks';
 
 /**
  * The working bank lives in the host's project. Every other bank belongs to the app: the plugin can

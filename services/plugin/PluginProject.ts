@@ -1,3 +1,6 @@
+import type { StepTable } from '@/domain/stepTable';
+import type { Unsubscribe } from '@/services/Unsubscribe';
+
 import type { PluginInstance } from './PluginInstance';
 import {
   createProjectDocument,
@@ -5,9 +8,6 @@ import {
   encodeProjectDocument,
   type ProjectDocument,
 } from './projectDocument';
-
-import type { StepTable } from '@/domain/stepTable';
-import type { Unsubscribe } from '@/services/Unsubscribe';
 
 /** The state that the host saves for one instance. Every write to that state passes through here. */
 export class PluginProject {

@@ -1,3 +1,6 @@
+import type { AudioVoice } from '@/services/AudioVoice';
+import type { Services } from '@/services/Services';
+
 import { createPluginSettingsStorage } from './createPluginSettingsStorage';
 import { PluginBankRepository } from './PluginBankRepository';
 import type { PluginInstance } from './PluginInstance';
@@ -5,9 +8,6 @@ import { PluginProject } from './PluginProject';
 import { SavedBanks } from './SavedBanks';
 import type { SharedDirectory } from './SharedDirectory';
 import { SharedFiles } from './SharedFiles';
-
-import type { AudioVoice } from '@/services/AudioVoice';
-import type { Services } from '@/services/Services';
 
 /** Valid until the host restores a state: see `PluginProject.subscribeToRestore`. */
 export interface PluginServices extends Services {

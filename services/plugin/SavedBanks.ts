@@ -1,9 +1,9 @@
-import { decodeSummary, encodeSummary, type SummaryRecord } from './bankRecord';
-import type { SharedFiles } from './SharedFiles';
-
 import type { Bank, BankSummary } from '@/domain/bank';
 import { areBlocksEqual, encodePatternBlock } from '@/formats/patternBlock';
 import { summarizeBank } from '@/services/storage/bankSummaries';
+
+import { decodeSummary, encodeSummary, type SummaryRecord } from './bankRecord';
+import type { SharedFiles } from './SharedFiles';
 
 /** A block that only an older backup holds costs one more safety backup, never any data. */
 const SEARCHED_BACKUP_COUNT = 8;

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import type { Bank } from '@/domain/bank';
+
 import {
   BankRecordSchema,
   decodeBank,
@@ -8,8 +10,6 @@ import {
   type SummaryRecord,
 } from './bankRecord';
 import type { SharedDirectory } from './SharedDirectory';
-
-import type { Bank } from '@/domain/bank';
 
 const INDEX_PATH = 'index.json';
 const SETTINGS_PATH = 'settings.json';

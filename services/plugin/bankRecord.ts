@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { validateBankName, type Bank, type BankMetadata, type BankSummary } from '@/domain/bank';
+import type { Bank, BankMetadata, BankSummary } from '@/domain/bank';
 import { getPatternIndex, PATTERN_COUNT, type Pattern } from '@/domain/pattern';
 import { MAX_TEMPO, MIN_TEMPO } from '@/domain/tempo';
 import { encodePatternBlock, PATTERN_BLOCK_LENGTH } from '@/formats/patternBlock';
@@ -25,10 +25,7 @@ const PatternRecordSchema = v.object({
 const METADATA_ENTRIES = {
   // The id becomes a file name.
   id: v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/)),
-  name: v.pipe(
-    v.string(),
-    v.check((name) => validateBankName(name) === null),
-  ),
+  name: v.string(),
   createdAt: v.pipe(v.string(), v.isoTimestamp()),
   updatedAt: v.pipe(v.string(), v.isoTimestamp()),
   source: v.picklist(['user', 'device', 'import']),

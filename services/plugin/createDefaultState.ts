@@ -1,8 +1,8 @@
-import { createProjectDocument } from './projectDocument';
-
 import { compilePattern } from '@/domain/compilePattern';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import type { StepTable } from '@/domain/stepTable';
+
+import { createProjectDocument } from './projectDocument';
 
 /** What a new instance plays before its editor has opened. */
 export function createDefaultState(): { table: StepTable; midiChannel: number } {

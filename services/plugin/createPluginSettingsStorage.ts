@@ -1,8 +1,8 @@
-import type { PluginProject } from './PluginProject';
-import type { SettingItems, SharedFiles } from './SharedFiles';
-
 import type { SettingsStorage } from '@/services/SettingsStorage';
 import { getSettingKey } from '@/services/storage/loadSettings';
+
+import type { PluginProject } from './PluginProject';
+import type { SettingItems, SharedFiles } from './SharedFiles';
 
 /** Opening the editor must not change how a project plays, so these never follow the app later. */
 const PLAYBACK_KEYS = [getSettingKey('midiChannel'), getSettingKey('unaccentedVelocity')];
@@ -12,6 +12,8 @@ const FIXED_ITEMS: SettingItems = {
   [getSettingKey('isMidiChannelUserSet')]: 'true',
   // The plugin has no live send switch, and several instances would write to the same slots.
   [getSettingKey('liveSend')]: 'false',
+  // The first-launch hint would cover the grid of every new instance.
+  [getSettingKey('isKeyHintDismissed')]: 'true',
 };
 
 /** Reads the project's settings over the app's. A change belongs to the project alone. */

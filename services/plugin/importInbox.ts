@@ -1,6 +1,6 @@
-import type { SharedFiles } from './SharedFiles';
-
 import type { BankRepository } from '@/services/BankRepository';
+
+import type { SharedFiles } from './SharedFiles';
 
 /**
  * Moves the banks that the plugin wrote into `repository` and returns their count. A file is

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
+import { createBank, createClearedBankContent, type Bank } from '@/domain/bank';
+
 import { BankRecordSchema, decodeBank, encodeBank, PatternIndexSchema } from './bankRecord';
 import { SettingItemsSchema, type SettingItems } from './SharedFiles';
-
-import { createBank, createClearedBankContent, type Bank } from '@/domain/bank';
 
 const DOCUMENT_VERSION = 1;
 

@@ -1,14 +1,14 @@
-import type { AppActivity } from './AppActivity';
-import { BankMirror } from './BankMirror';
-import { importInbox } from './importInbox';
-import type { SharedDirectory } from './SharedDirectory';
-import { SharedFiles } from './SharedFiles';
-
 import type { BankRepository } from '@/services/BankRepository';
 import type { Services } from '@/services/Services';
 import type { SettingsStorage } from '@/services/SettingsStorage';
 import { getSettingKey, loadSettings, SETTING_NAMES } from '@/services/storage/loadSettings';
 import { createSerialQueue } from '@/services/storage/serialQueue';
+
+import type { AppActivity } from './AppActivity';
+import { BankMirror } from './BankMirror';
+import { importInbox } from './importInbox';
+import type { SharedDirectory } from './SharedDirectory';
+import { SharedFiles } from './SharedFiles';
 
 type StorageServices = Pick<Services, 'bankRepository' | 'settingsStorage'>;
 

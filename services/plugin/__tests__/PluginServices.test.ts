@@ -1,12 +1,12 @@
-import { composePluginServices } from '../PluginServices';
-import { SharedFiles } from '../SharedFiles';
-
 import { FakeAudioUnit } from '@/dev/fakes/FakeAudioUnit';
 import { FakeSharedDirectory } from '@/dev/fakes/FakeSharedDirectory';
 import { encodePatternBlock } from '@/formats/patternBlock';
 import { loadSettings } from '@/services/storage/loadSettings';
 import { createTestServices } from '@/test/support/createTestServices';
 import { createTestBank, createTestPattern, createTimestamp } from '@/test/support/sampleBanks';
+
+import { composePluginServices } from '../PluginServices';
+import { SharedFiles } from '../SharedFiles';
 
 function createFixture() {
   const audioUnit = new FakeAudioUnit();

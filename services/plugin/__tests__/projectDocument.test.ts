@@ -1,14 +1,14 @@
 import * as fc from 'fast-check';
 
+import { createBank } from '@/domain/bank';
+import { decodePatternBlock, encodePatternBlock } from '@/formats/patternBlock';
+import { bankContentArbitrary } from '@/test/support/arbitraries';
+
 import {
   createProjectDocument,
   decodeProjectDocument,
   encodeProjectDocument,
 } from '../projectDocument';
-
-import { createBank } from '@/domain/bank';
-import { decodePatternBlock, encodePatternBlock } from '@/formats/patternBlock';
-import { bankContentArbitrary } from '@/test/support/arbitraries';
 
 const SEED = 6;
 

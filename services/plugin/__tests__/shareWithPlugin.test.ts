@@ -1,13 +1,13 @@
-import { MIRROR_DELAY_MS } from '../BankMirror';
-import { SavedBanks } from '../SavedBanks';
-import { SharedFiles } from '../SharedFiles';
-import { shareWithPlugin } from '../shareWithPlugin';
-
 import { FakeAppActivity } from '@/dev/fakes/FakeAppActivity';
 import { FakeSettingsStorage } from '@/dev/fakes/FakeSettingsStorage';
 import { FakeSharedDirectory } from '@/dev/fakes/FakeSharedDirectory';
 import { createTestBankRepository } from '@/test/support/createTestBankRepository';
 import { createTestBank, createTestPattern, createTimestamp } from '@/test/support/sampleBanks';
+
+import { MIRROR_DELAY_MS } from '../BankMirror';
+import { SavedBanks } from '../SavedBanks';
+import { SharedFiles } from '../SharedFiles';
+import { shareWithPlugin } from '../shareWithPlugin';
 
 async function createFixture(bankCount = 0) {
   const database = createTestBankRepository();
