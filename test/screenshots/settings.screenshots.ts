@@ -1,5 +1,5 @@
-import { openTab, tapButton } from '../browser/support/preview';
 import { defineState } from './support/defineState';
+import { openTab, tapButton } from '../browser/support/preview';
 
 defineState('settings', (page) => openTab(page, 'Settings'));
 

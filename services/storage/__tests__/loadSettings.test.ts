@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { FakeSettingsStorage } from '@/dev/fakes/FakeSettingsStorage';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
