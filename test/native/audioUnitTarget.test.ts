@@ -1,17 +1,16 @@
+import plist from '@expo/plist';
+import { IOSConfig } from 'expo/config-plugins';
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
-
-import plist from '@expo/plist';
-import { IOSConfig } from 'expo/config-plugins';
-
-import { listProjectFiles, PROJECT_ROOT, readProjectFile } from './support/projectFiles';
-import { runPrebuild } from './support/runPrebuild';
 
 import { packStepTable } from '@/domain/packStepTable';
 import { addExtensionPods } from '@/plugins/addExtensionPods';
 import { addExtensionTarget } from '@/plugins/addExtensionTarget';
 import { createDefaultState } from '@/services/plugin/createDefaultState';
+
+import { listProjectFiles, PROJECT_ROOT, readProjectFile } from './support/projectFiles';
+import { runPrebuild } from './support/runPrebuild';
 
 const { getBuildConfigurationsForListId, getPbxproj, unquote } = IOSConfig.XcodeUtils;
 
