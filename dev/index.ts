@@ -5,6 +5,7 @@ import { createFakeServices } from './createFakeServices';
 import { createDevControls } from './devControls';
 import { DevRoot } from './DevRoot';
 import { forwardBrowserKeys } from './forwardBrowserKeys';
+import { stubSystemSettings } from './stubSystemSettings';
 
 const services = createFakeServices();
 const controls = createDevControls(services);
@@ -12,5 +13,6 @@ Object.assign(globalThis, { citricDev: controls });
 
 controls.attachDevice();
 forwardBrowserKeys(services.keyboardInput);
+stubSystemSettings();
 
 registerRootComponent(() => createElement(DevRoot, { controls }));

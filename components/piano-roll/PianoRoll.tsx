@@ -48,8 +48,8 @@ function RollContent({ size, areShortcutsVisible }: PianoRollProps & { size: Siz
             areShortcutsVisible={areShortcutsVisible}
             touchStore={touchStore}
           />
-          <NoteLayer geometry={geometry} touchStore={touchStore} />
           <Playhead geometry={geometry} />
+          <NoteLayer geometry={geometry} touchStore={touchStore} />
           <AccessibilityElements geometry={geometry} />
         </View>
       </GestureDetector>

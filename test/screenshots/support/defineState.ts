@@ -42,11 +42,12 @@ export function defineState(
     await arrange(page);
 
     const session = await page.context().newCDPSession(page);
-    for (const { width, height, insets = NO_INSETS } of viewports) {
-      await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-      await page.setViewportSize({ width, height });
-      for (const colorScheme of ['dark', 'light'] as const) {
-        await page.emulateMedia({ colorScheme });
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(SETTLE_DURATION_MS);
+      for (const { width, height, insets = NO_INSETS } of viewports) {
+        await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+        await page.setViewportSize({ width, height });
         await page.waitForTimeout(SETTLE_DURATION_MS);
         if (beforeCapture) {
           await beforeCapture(page);
