@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, type ConfigPlugin, withDangerousMod } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  type ConfigPlugin,
+  withAndroidManifest,
+  withDangerousMod,
+} from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -30,6 +35,20 @@ const withOfflineRelease: ConfigPlugin = (expoConfig) =>
       return modConfig;
     },
   ]);
+
+/**
+ * Connecting a hardware keyboard changes the `navigation` configuration. Unless the activity
+ * declares it, Android recreates the activity, which stops playback and a running transfer.
+ */
+const withNavigationConfigChange: ConfigPlugin = (expoConfig) =>
+  withAndroidManifest(expoConfig, (modConfig) => {
+    const { $: attributes } = AndroidConfig.Manifest.getMainActivityOrThrow(modConfig.modResults);
+    const configChanges = new Set(attributes['android:configChanges']?.split('|')).add(
+      'navigation',
+    );
+    attributes['android:configChanges'] = [...configChanges].join('|');
+    return modConfig;
+  });
 
 const config: ExpoConfig = {
   name: 'Citric',
@@ -76,4 +95,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withOfflineRelease(config);
+export default withNavigationConfigChange(withOfflineRelease(config));

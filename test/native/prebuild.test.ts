@@ -1,13 +1,13 @@
-import fs from 'node:fs';
-import path from 'node:path';
-
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
+import fs from 'node:fs';
+import path from 'node:path';
 
 import { PROJECT_ROOT } from './support/projectFiles';
 import { runPrebuild } from './support/runPrebuild';
 
-const { readAndroidManifestAsync, getMainApplicationOrThrow } = AndroidConfig.Manifest;
+const { readAndroidManifestAsync, getMainActivityOrThrow, getMainApplicationOrThrow } =
+  AndroidConfig.Manifest;
 
 const LIBRARY_MANIFEST_PATH = 'android/src/main/AndroidManifest.xml';
 const AUDIO_MANIFEST_PATH = path.join(PROJECT_ROOT, 'modules/citric-audio', LIBRARY_MANIFEST_PATH);
@@ -69,6 +69,14 @@ describe('Android', () => {
     const manifest = await readAndroidManifestAsync(getAppManifestPath('main'));
 
     expect(getMainApplicationOrThrow(manifest).$['android:allowBackup']).toBe('false');
+  });
+
+  test('connecting a hardware keyboard does not recreate the activity', async () => {
+    const manifest = await readAndroidManifestAsync(getAppManifestPath('main'));
+
+    expect(getMainActivityOrThrow(manifest).$['android:configChanges']?.split('|')).toEqual(
+      expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']),
+    );
   });
 
   test('B17: playback has a private foreground service of type mediaPlayback', async () => {
