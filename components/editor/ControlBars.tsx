@@ -13,7 +13,6 @@ const GROW_FACTORS: Partial<Record<ControlName, number>> = {
   group: 2,
   slot: 4,
   send: 3,
-  spacer: 2,
   menu: 0,
   compactStatus: 0,
 };

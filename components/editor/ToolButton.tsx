@@ -62,5 +62,5 @@ export const toolStyles = StyleSheet.create({
     borderRadius: RADIUS.md,
     borderWidth: 1,
   },
-  title: { marginTop: SPACING.xs / 2, fontSize: 10.5, lineHeight: 13 },
+  title: { marginTop: SPACING.xs / 2, fontSize: 10.5, lineHeight: 13, letterSpacing: -0.3 },
 });

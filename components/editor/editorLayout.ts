@@ -14,7 +14,7 @@ export const MIN_CONTROL_WIDTHS = {
   tap: TOUCH_SIZE,
   bpm: 50,
   steps: 47,
-  monitor: TOUCH_SIZE,
+  monitor: 47,
   group: 4 * TOUCH_SIZE,
   section: 2 * TOUCH_SIZE,
   slot: 8 * 42,

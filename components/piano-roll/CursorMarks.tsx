@@ -17,7 +17,7 @@ import {
   type RollGeometry,
 } from './geometry';
 import { selectCursorNote } from './noteSelectors';
-import type { TouchStore } from './touch/touchSession';
+import { selectTouchedRow, type TouchStore } from './touch/touchSession';
 
 interface RowHighlightProps {
   readonly geometry: RollGeometry;
@@ -26,10 +26,7 @@ interface RowHighlightProps {
 
 /** Lights the row under a finger, or else the row of the cursor's note. */
 export function RowHighlight({ geometry, touchStore }: RowHighlightProps): ReactElement | null {
-  const touchedRow = useStore(
-    touchStore,
-    ({ pressedKey, cellPreview }) => pressedKey?.pitch ?? cellPreview?.row,
-  );
+  const touchedRow = useStore(touchStore, selectTouchedRow);
   const cursorRow = useEditorStore((state) => {
     const noteNumber = selectCursorNote(state);
     return noteNumber === null ? undefined : getNotePosition(noteNumber, state.selectedOctave).row;

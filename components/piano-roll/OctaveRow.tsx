@@ -7,11 +7,12 @@ import { formatNoteName, getNoteNumber } from '@/domain/pitch';
 import { useEditorStore } from '@/hooks/useStores';
 import { selectPattern } from '@/stores/editorStore';
 
-import { type Box, getBottom, getCenter, getCornerRadius, getRight, insetBox } from './geometry';
+import { type Box, getBottom, getCenter, getCornerRadius, insetBox } from './geometry';
 import { useIsSounding } from './noteSelectors';
 import { RollText } from './RollText';
 
 const EDGE_WIDTH = 3;
+const CONTENT_HEIGHT_IN_EM = 4.2;
 
 export function formatOctave(octave: number): string {
   if (octave === 0) return '0';
@@ -21,14 +22,14 @@ export function formatOctave(octave: number): string {
 interface OctaveRowProps {
   readonly octave: number;
   readonly box: Box;
-  readonly fontSize: number;
+  readonly maxFontSize: number;
 }
 
 /** The octave's number, the name of its C, and a count of its notes. */
 export const OctaveRow = memo(function OctaveRow({
   octave,
   box,
-  fontSize,
+  maxFontSize,
 }: OctaveRowProps): ReactElement {
   const isSelected = useEditorStore((state) => state.selectedOctave === octave);
   const noteCount = useEditorStore((state) => countNotesInOctave(selectPattern(state), octave));
@@ -36,15 +37,10 @@ export const OctaveRow = memo(function OctaveRow({
   const body = insetBox(box, 0, 1);
   const radius = getCornerRadius(body);
   const { x } = getCenter(body);
+  const fontSize = Math.min(maxFontSize, body.height / CONTENT_HEIGHT_IN_EM);
   const badgeRadius = fontSize * 0.72;
-  const hasRoomForBadge = body.height > fontSize * 4.2;
-  const badge = hasRoomForBadge
-    ? { x, y: getBottom(body) - badgeRadius - 3 }
-    : { x: getRight(body) - badgeRadius * 0.5, y: body.y + badgeRadius * 0.1 };
-  const labelY = Math.min(
-    getCenter(body).y,
-    hasRoomForBadge ? badge.y - badgeRadius - fontSize * 1.15 : Infinity,
-  );
+  const badge = { x, y: getBottom(body) - fontSize };
+  const labelY = Math.min(getCenter(body).y, badge.y - badgeRadius - fontSize * 1.15);
   const ink = isSelected ? ROLL_COLORS.onNote : ROLL_COLORS.brightLabel;
 
   return (
@@ -74,7 +70,7 @@ export const OctaveRow = memo(function OctaveRow({
   );
 });
 
-function SoundingEdge({ octave, box }: Omit<OctaveRowProps, 'fontSize'>): ReactElement | null {
+function SoundingEdge({ octave, box }: Omit<OctaveRowProps, 'maxFontSize'>): ReactElement | null {
   const isSounding = useIsSounding((noteNumber) => getOctaveRow(noteNumber) === octave);
   if (!isSounding) return null;
   return (

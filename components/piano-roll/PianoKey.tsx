@@ -19,7 +19,7 @@ import type { EditorState } from '@/stores/editorStore';
 import { getCenter, getRight, insetBox, type KeyGeometry } from './geometry';
 import { selectCursorNote, useIsSounding } from './noteSelectors';
 import { RollText } from './RollText';
-import type { TouchStore } from './touch/touchSession';
+import { selectTouchedRow, type TouchStore } from './touch/touchSession';
 
 export const WHITE_KEY_GRADIENT_ID = 'whiteKey';
 export const BLACK_KEY_GRADIENT_ID = 'blackKey';
@@ -72,7 +72,7 @@ function selectScaleMark(state: EditorState, pitch: number): 'root' | 'degree' |
 }
 
 function useKeyState(pitch: number, octave: number, touchStore: TouchStore): KeyState {
-  const isPressed = useStore(touchStore, (state) => state.pressedKey?.pitch === pitch);
+  const isPressed = useStore(touchStore, (state) => selectTouchedRow(state) === pitch);
   const isSounding = useIsSounding((note) => getNotePosition(note, octave).row === pitch);
   const cursorState = useEditorStore((state) => selectCursorState(state, pitch));
   if (isSounding && !isPressed) return 'sounding';

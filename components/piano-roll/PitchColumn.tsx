@@ -40,7 +40,7 @@ export const PitchColumn = memo(function PitchColumn({
         </LinearGradient>
       </Defs>
       {octaveRows.map(({ octave, box }) => (
-        <OctaveRow key={octave} octave={octave} box={box} fontSize={fontSize} />
+        <OctaveRow key={octave} octave={octave} box={box} maxFontSize={fontSize} />
       ))}
       {keysInDrawingOrder.map((key) => (
         <PianoKey

@@ -3,6 +3,7 @@ import { G, Path } from 'react-native-svg';
 import { useShallow } from 'zustand/react/shallow';
 
 import { ROLL_COLORS } from '@/constants/colors';
+import { clamp } from '@/domain/clamp';
 import { getNotePosition } from '@/domain/octaveView';
 import { useEditorStore } from '@/hooks/useStores';
 import { selectPattern } from '@/stores/editorStore';
@@ -30,10 +31,16 @@ export const StepColumn = memo(function StepColumn({
   stepIndex,
 }: StepColumnProps): ReactElement {
   const selectedOctave = useEditorStore((state) => state.selectedOctave);
-  const { noteNumber, length, accent, slide, slideTarget } = useEditorStore(
+  const { noteNumber, length, accent, slide, slideTarget, isLastNote } = useEditorStore(
     useShallow((state) => getStepView(selectPattern(state), stepIndex)),
   );
   const cellProps = { geometry, stepIndex, hasNote: noteNumber !== null };
+
+  /** A slide into step 1 only points towards its target. */
+  function getSlideEndRow(target: number, noteRow: number): number {
+    const { row } = getNotePosition(target, selectedOctave);
+    return isLastNote ? clamp(row, noteRow - 1, noteRow + 1) : row;
+  }
 
   function renderNote(note: number): ReactElement {
     const { row, octaveDistance } = getNotePosition(note, selectedOctave);
@@ -42,7 +49,7 @@ export const StepColumn = memo(function StepColumn({
       <>
         {slideTarget !== null && (
           <Path
-            d={buildSlideCurve(geometry, box, getNotePosition(slideTarget, selectedOctave).row)}
+            d={buildSlideCurve(geometry, box, getSlideEndRow(slideTarget, row))}
             fill="none"
             stroke={ROLL_COLORS.slide}
             strokeWidth={2}

@@ -12,6 +12,8 @@ const PADDING = 4;
 const BLACK_KEY_WIDTH_RATIO = 0.66;
 /** The +2 row holds a single note, so it is shorter than the other three. */
 const TOP_OCTAVE_HEIGHT_RATIO = 0.13;
+/** Fits the row's number, note name and count. */
+const MIN_OCTAVE_ROW_HEIGHT = 48;
 
 export interface Point {
   readonly x: number;
@@ -101,7 +103,11 @@ function computeKey(pitch: number, keyColumn: Box, rowHeight: number): KeyGeomet
 }
 
 function computeOctaveRow(index: number, isTopRow: boolean, column: Box): Box {
-  const topHeight = column.height * TOP_OCTAVE_HEIGHT_RATIO;
+  const topHeight = clamp(
+    column.height * TOP_OCTAVE_HEIGHT_RATIO,
+    MIN_OCTAVE_ROW_HEIGHT,
+    column.height / OCTAVES.length,
+  );
   if (isTopRow) return { ...column, height: topHeight };
   const height = (column.height - topHeight) / (OCTAVES.length - 1);
   return { ...column, y: getBottom(column) - (index + 1) * height, height };

@@ -12,6 +12,8 @@ export interface StepView {
   readonly slide: boolean;
   /** The note that the slide reaches, or null without a slide or before a rest. */
   readonly slideTarget: number | null;
+  /** True if the note ends the pattern, so that its slide leads to step 1. */
+  readonly isLastNote: boolean;
 }
 
 const EMPTY_STEP_VIEW: StepView = {
@@ -20,6 +22,7 @@ const EMPTY_STEP_VIEW: StepView = {
   accent: false,
   slide: false,
   slideTarget: null,
+  isLastNote: false,
 };
 
 export function getSoundingNoteNumber(pattern: Pattern, stepIndex: number): number | null {
@@ -33,10 +36,11 @@ export function getStepView(pattern: Pattern, stepIndex: number): StepView {
 
   const { accent, slide } = note.step;
   const length = getNoteLength(getEditableSteps(pattern), stepIndex);
-  const nextIndex = stepIndex + length >= pattern.steps ? 0 : stepIndex + length;
+  const isLastNote = stepIndex + length >= pattern.steps;
+  const nextIndex = isLastNote ? 0 : stepIndex + length;
   const isSlidePlayed = slide && stepIndex < pattern.steps;
   const slideTarget = isSlidePlayed ? getSoundingNoteNumber(pattern, nextIndex) : null;
-  return { noteNumber: getNoteNumber(note.step), length, accent, slide, slideTarget };
+  return { noteNumber: getNoteNumber(note.step), length, accent, slide, slideTarget, isLastNote };
 }
 
 /** Returns the accessibility label, for example "Step 5, D sharp 2, accent, slide". */

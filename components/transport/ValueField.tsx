@@ -114,6 +114,6 @@ export function ValueField({
 
 const styles = StyleSheet.create({
   value: { fontSize: 21, lineHeight: 24 },
-  longValue: { fontSize: 14, letterSpacing: -0.8 },
+  longValue: { fontSize: 13, letterSpacing: -0.9 },
   caption: { fontSize: 9.5, lineHeight: 12, letterSpacing: 0.6 },
 });

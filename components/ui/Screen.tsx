@@ -8,6 +8,9 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 
+/** A longer title, such as a bank's name, is set smaller so that it fits two lines. */
+const LONG_TITLE_LENGTH = 18;
+
 interface ScreenProps {
   readonly title: string;
   /** A control at the end of the title row. */
@@ -32,7 +35,7 @@ export function Screen({ title, headerAction, children }: ScreenProps): ReactEle
       <View style={[styles.header, isShort && styles.shortHeader]}>
         <AppText
           role="heading"
-          variant={isShort ? 'heading' : 'title'}
+          variant={isShort || title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
           isFixedSize
           numberOfLines={2}
           style={styles.title}

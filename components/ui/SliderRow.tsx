@@ -16,6 +16,8 @@ interface SliderRowProps {
   readonly min: number;
   readonly max: number;
   readonly step: number;
+  /** Puts the slider between the title and the value, for short views. */
+  readonly isInline?: boolean;
   readonly onValueChange: (value: number) => void;
 }
 
@@ -27,45 +29,69 @@ export function SliderRow({
   min,
   max,
   step,
+  isInline = false,
   onValueChange,
 }: SliderRowProps): ReactElement {
   const { colors } = useTheme();
+  const slider = (
+    <Slider
+      accessibilityLabel={title}
+      accessibilityValue={{ text: valueText }}
+      value={value}
+      minimumValue={min}
+      maximumValue={max}
+      step={step}
+      tapToSeek
+      minimumTrackTintColor={colors.tint}
+      maximumTrackTintColor={colors.track}
+      thumbTintColor={colors.selected}
+      style={isInline ? styles.inlineSlider : styles.slider}
+      onValueChange={onValueChange}
+    />
+  );
+  const titleText = (
+    <AppText font="semibold" style={isInline ? styles.inlineTitle : styles.title} aria-hidden>
+      {title}
+    </AppText>
+  );
+  const valueLabel = (
+    <AppText variant="label" font="monoBold" color="tint" style={styles.value} aria-hidden>
+      {valueText}
+    </AppText>
+  );
+
+  if (isInline) {
+    return (
+      <View style={[styles.heading, styles.inlineRow]}>
+        {titleText}
+        {slider}
+        {valueLabel}
+      </View>
+    );
+  }
   return (
     <View style={styles.row}>
-      <View style={styles.heading} aria-hidden>
-        <AppText font="semibold" style={styles.title}>
-          {title}
-        </AppText>
-        <AppText variant="label" font="monoBold" color="tint">
-          {valueText}
-        </AppText>
+      <View style={styles.heading}>
+        {titleText}
+        {valueLabel}
       </View>
       {description && (
         <AppText variant="label" color="textSecondary">
           {description}
         </AppText>
       )}
-      <Slider
-        accessibilityLabel={title}
-        accessibilityValue={{ text: valueText }}
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
-        step={step}
-        tapToSeek
-        minimumTrackTintColor={colors.tint}
-        maximumTrackTintColor={colors.track}
-        thumbTintColor={colors.selected}
-        style={styles.slider}
-        onValueChange={onValueChange}
-      />
+      {slider}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg, paddingTop: 10 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 },
+  value: { minWidth: 36, textAlign: 'right' },
   slider: { height: TOUCH_SIZE, marginTop: -SPACING.xs },
+  inlineRow: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  inlineTitle: { width: 108 },
+  inlineSlider: { flex: 1, height: TOUCH_SIZE },
 });

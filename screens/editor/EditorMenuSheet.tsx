@@ -56,6 +56,7 @@ export function EditorMenuSheet({ movedControls, extraItems }: EditorMenuSheetPr
 
   return (
     <Sheet title="Menu">
+      {extraItems.length > 0 && <MenuGroup items={extraItems} />}
       {movedControls.length > 0 && (
         <ListGroup>
           {movedControls.map((name) => (
@@ -67,7 +68,6 @@ export function EditorMenuSheet({ movedControls, extraItems }: EditorMenuSheetPr
         <TransposeRow />
         <TripletRow />
       </ListGroup>
-      {extraItems.length > 0 && <MenuGroup items={extraItems} />}
       <MenuGroup items={exportItems} />
       <MenuGroup items={helpItems} />
     </Sheet>

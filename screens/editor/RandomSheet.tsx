@@ -73,6 +73,7 @@ export function RandomSheet(): ReactElement {
                 min={0}
                 max={100}
                 step={1}
+                isInline={isShort}
                 onValueChange={(value) => updateRandomParams({ [name]: value / 100 })}
               />
             );

@@ -35,6 +35,11 @@ export function createTouchStore(): TouchStore {
   return createStore<TouchState>(() => ({ pressedKey: null, cellPreview: null, flagDraft: null }));
 }
 
+/** Returns the row of the pressed key or of the previewed cell. */
+export function selectTouchedRow({ pressedKey, cellPreview }: TouchState): number | undefined {
+  return pressedKey?.pitch ?? cellPreview?.row;
+}
+
 export interface TouchContext {
   readonly geometry: RollGeometry;
   readonly touchStore: TouchStore;
