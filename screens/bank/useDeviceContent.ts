@@ -1,8 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { BankContent } from '@/domain/bank';
 import { useDeviceStore, useStores } from '@/hooks/useStores';
+import { TransferCancelledError } from '@/services/device/errors';
+import type { DeviceIdentity } from '@/services/device/identifyDevice';
 import type { Unsubscribe } from '@/services/Unsubscribe';
 import type { DeviceState, DeviceStore } from '@/stores/deviceStore';
 
@@ -18,6 +20,7 @@ const UNKNOWN: DeviceContent = { status: 'unknown' };
 function watchDeviceContent(
   deviceStore: DeviceStore,
   onChange: (deviceContent: DeviceContent) => void,
+  onReadFailure: () => void,
 ): Unsubscribe {
   let isStale = true;
   let isReading = false;
@@ -32,7 +35,10 @@ function watchDeviceContent(
     const content = await deviceStore
       .getState()
       .readDeviceBank()
-      .catch(() => null);
+      .catch((error: unknown) => {
+        if (!(error instanceof TransferCancelledError)) onReadFailure();
+        return null;
+      });
     isReading = false;
     if (isSubscribed) onChange(content ? { status: 'read', content } : UNKNOWN);
   }
@@ -65,10 +71,16 @@ export function useDeviceContent(): DeviceContent {
   // Live send changes the device without a transfer.
   const liveEdit = useFocusedEditorStore((state) => (isLiveSendEnabled ? state.lastEdit : null));
   const [deviceContent, setDeviceContent] = useState(UNKNOWN);
+  // A device can recover from each failed read and fail the next, so one failure ends the attempts.
+  const unreadableIdentity = useRef<DeviceIdentity | null>(null);
 
   useEffect(() => {
-    if (!isFocused || identity === null) return undefined;
-    return watchDeviceContent(deviceStore, setDeviceContent);
+    if (!isFocused) unreadableIdentity.current = null;
+    if (!isFocused || identity === null || identity === unreadableIdentity.current)
+      return undefined;
+    return watchDeviceContent(deviceStore, setDeviceContent, () => {
+      unreadableIdentity.current = identity;
+    });
   }, [deviceStore, isFocused, identity, liveEdit]);
 
   return deviceContent;

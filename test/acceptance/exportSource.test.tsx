@@ -160,3 +160,18 @@ describe('the editor’s menu', () => {
     ]);
   });
 });
+
+test('a device that identifies itself but returns no pattern is read only once', async () => {
+  const td3 = createTd3WithBank(DEVICE_BANK, 0);
+  let readCount = 0;
+  td3.subscribeToInput((message) => {
+    if (message[7] !== 0x77) return;
+    readCount++;
+    td3.injectFault('lostReply');
+  });
+  await renderBankScreen([LIVE_BANK], { td3 });
+
+  for (let second = 0; second < 20; second++) await advanceTime(1000);
+
+  expect(readCount).toBe(1);
+});
