@@ -8,6 +8,7 @@ import { createEditorStore, type EditorStore } from './editorStore';
 import { loadWorkingBank } from './loadWorkingBank';
 import { createMonitor, type Monitor } from './monitor';
 import { connectPlayback, getUnaccentedVelocity } from './playback';
+import { releaseHangingNotes } from './releaseHangingNotes';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createToastStore, type ToastStore } from './toastStore';
 import { createTransportStore, type TransportStore } from './transportStore';
@@ -57,6 +58,12 @@ export async function createStores(services: Services): Promise<Stores> {
     toastStore,
   });
   const disconnectPlayback = connectPlayback(services, { editorStore, deviceStore, settingsStore });
+  const stopReleasingNotes = releaseHangingNotes({
+    midiPort,
+    deviceStore,
+    transportStore,
+    settingsStore,
+  });
 
   return {
     toastStore,
@@ -69,6 +76,7 @@ export async function createStores(services: Services): Promise<Stores> {
     autosave,
     dispose() {
       disconnectPlayback();
+      stopReleasingNotes();
       monitor.releaseNote();
       transportStore.getState().dispose();
       deviceStore.getState().dispose();
