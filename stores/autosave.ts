@@ -8,6 +8,7 @@ import type { ToastStore } from './toastStore';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
+const FAILURE_REMINDER_INTERVAL_MS = 60_000;
 
 export interface Autosave {
   /** Writes all buffered changes now. Never rejects: a failure is reported and retried. */
@@ -39,6 +40,8 @@ export function startAutosave({
   const enqueue = createSerialQueue();
   let flushTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
+  let failureToastTimeMs = 0;
+  let editTimeMs = 0;
   let isDisposed = false;
 
   /** A timer keeps encoding and I/O out of the task that handles the edit and renders it. */
@@ -62,12 +65,15 @@ export function startAutosave({
   }
 
   function handleFailure(): void {
-    if (failureCount === 0) showFailureToast();
+    // A toast is transient, and a user who continues to edit must know that nothing is saved.
+    const isReminderDue = editTimeMs - failureToastTimeMs >= FAILURE_REMINDER_INTERVAL_MS;
+    if (failureCount === 0 || isReminderDue) showFailureToast();
     scheduleFlush(Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS));
     failureCount++;
   }
 
   function showFailureToast(): void {
+    failureToastTimeMs = Date.now();
     toastStore.getState().showToast({
       tone: 'error',
       message: 'Could not save your changes',
@@ -86,6 +92,7 @@ export function startAutosave({
     const isSelectionChanged =
       bank.id !== previous.bank.id || patternIndex !== previous.patternIndex;
 
+    if (isEdited) editTimeMs = Date.now();
     if (isEdited && lastEdit.isBankCopy) buffer.addNewBank(bank);
     else if (isEdited) buffer.addEdit(bank, lastEdit.patternIndex);
     if (isSelectionChanged) buffer.setSelection({ bankId: bank.id, patternIndex });

@@ -27,6 +27,8 @@ export interface BankListState {
   readonly hasMoreBanks: boolean;
   /** The saved bank that the Bank screen shows. Null means the working bank. */
   readonly viewedBank: Bank | null;
+  /** Increases with each committed deletion. */
+  readonly deletionCount: number;
   refreshBanks(): Promise<boolean>;
   loadMoreBanks(): Promise<boolean>;
   viewBank(bankId: string | null): Promise<boolean>;
@@ -132,6 +134,7 @@ export function createBankListStore({
       summaries: [],
       hasMoreBanks: false,
       viewedBank: null,
+      deletionCount: 0,
 
       refreshBanks: () =>
         runAction('Could not load your saved banks', async () => {
@@ -202,8 +205,9 @@ export function createBankListStore({
           assertUnlocked();
           await (isWorkingBank(bankId) ? deleteWorkingBank(bankId) : autosave.deleteBank(bankId));
 
-          const { summaries, viewedBank } = get();
+          const { summaries, viewedBank, deletionCount } = get();
           set({
+            deletionCount: deletionCount + 1,
             summaries: summaries.filter(({ id }) => id !== bankId),
             viewedBank: viewedBank?.id === bankId ? null : viewedBank,
           });

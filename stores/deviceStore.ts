@@ -73,7 +73,9 @@ export function createDeviceStore({
     onResumePress: () => void recovery.recover('resume'),
   });
   const recovery = new SendRecovery(context, runner);
-  const unsubscribeFromBankList = bankListStore.subscribe(() => recovery.handleBankListChange());
+  const unsubscribeFromBankList = bankListStore.subscribe((state, previous) => {
+    if (state.deletionCount !== previous.deletionCount) handleBankDeletion();
+  });
 
   const store = createStore<DeviceState>(() => ({
     ...INITIAL_DATA,
@@ -98,6 +100,12 @@ export function createDeviceStore({
     liveSend.setSession(session, settings.liveSend);
     if (!settings.isMidiChannelUserSet) store.getState().adoptDeviceChannel();
     recovery.verifyOffer();
+  }
+
+  function handleBankDeletion(): void {
+    // The deleted bank may have held the phone's only copy of a block that this session wrote.
+    connection.state.session?.writtenBlocks.clear();
+    void recovery.removeStaleOffer();
   }
 
   void recovery.refreshOffer();

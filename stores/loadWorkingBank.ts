@@ -26,6 +26,7 @@ export async function loadWorkingBank(bankRepository: BankRepository): Promise<W
     bank = createNumberedBank();
     await bankRepository.saveBank(bank);
   }
-  await bankRepository.saveSelection({ bankId: bank.id, patternIndex: 0 });
+  // Full storage must not block access to the saved banks. The next launch repeats this choice.
+  await bankRepository.saveSelection({ bankId: bank.id, patternIndex: 0 }).catch(() => undefined);
   return { bank, patternIndex: 0 };
 }

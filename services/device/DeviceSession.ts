@@ -4,9 +4,10 @@ import type { Td3Client } from './Td3Client';
 
 /** One connection to an identified device. It ends when its ports close. */
 export class DeviceSession {
-  /** The last verified write to each pattern index. */
+  /** The last block sent to each pattern index. Overwriting it needs no safety backup. */
   readonly writtenBlocks = new Map<number, Uint8Array>();
   private queueTail: Promise<unknown> = Promise.resolve();
+  private isResponsive = true;
 
   constructor(
     readonly client: Td3Client,
@@ -17,8 +18,16 @@ export class DeviceSession {
   /** Runs `task` after all earlier tasks, so that requests of two transfers never interleave. */
   enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = this.queueTail.then(task);
-    this.queueTail = result.catch((error) => this.handleTaskError(error));
+    this.queueTail = result.then(
+      () => this.handleTaskSuccess(),
+      (error) => this.handleTaskError(error),
+    );
     return result;
+  }
+
+  /** A task that made no request says nothing about the device. */
+  private handleTaskSuccess(): void {
+    if (this.client.isSynchronized) this.setResponsive(true);
   }
 
   /** After a missing reply, reports the device as unresponsive until it sends its product name. */
@@ -27,10 +36,16 @@ export class DeviceSession {
       error instanceof DeviceError && ['timeout', 'disconnected'].includes(error.reason);
     if (!isReplyMissing) return;
 
-    this.onResponsivenessChange(false);
+    this.setResponsive(false);
     await this.client.readProductName().then(
-      () => this.onResponsivenessChange(true),
-      () => this.onResponsivenessChange(false),
+      () => this.setResponsive(true),
+      () => this.setResponsive(false),
     );
+  }
+
+  private setResponsive(isResponsive: boolean): void {
+    if (isResponsive === this.isResponsive) return;
+    this.isResponsive = isResponsive;
+    this.onResponsivenessChange(isResponsive);
   }
 }

@@ -35,11 +35,11 @@ interface PendingRequest {
 
 /** Request and reply over the open ports, one request at a time. Rejects with `DeviceError`. */
 export class Td3Client {
+  /** False while a reply to an earlier request could still arrive. */
+  isSynchronized = false;
   private readonly parser = new SysexParser();
   private readonly unsubscribe: Unsubscribe;
   private pendingRequest: PendingRequest | null = null;
-  /** False while a reply to an earlier request could still arrive. */
-  private isSynchronized = false;
   private isClosed = false;
 
   constructor(private readonly midiPort: MidiPort) {

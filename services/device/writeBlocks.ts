@@ -71,10 +71,10 @@ async function writeAndVerifyBlock(
 ): Promise<void> {
   writeLog.hasStarted = true;
   writeLog.unverifiedIndex = patternIndex;
+  session.writtenBlocks.set(patternIndex, block);
   await session.client.writeBlock(patternIndex, block);
   if (!areBlocksEqual(await session.client.readBlock(patternIndex), block)) {
     throw new DeviceError('readBackMismatch', `Read-back of patternIndex ${patternIndex} differs`);
   }
   writeLog.unverifiedIndex = null;
-  session.writtenBlocks.set(patternIndex, block);
 }

@@ -43,6 +43,13 @@ test('opens the most recent bank when the selected one no longer exists', async 
   expect(await loadWorkingBank(repository)).toEqual({ bank: newerBank, patternIndex: 0 });
 });
 
+test('opens a saved bank although the storage is too full to record the selection', async () => {
+  const repository = await createRepository('deleted-bank');
+  repository.injectFailure();
+
+  expect(await loadWorkingBank(repository)).toEqual({ bank: newerBank, patternIndex: 0 });
+});
+
 test('a read error rejects and creates no bank', async () => {
   const repository = (await createRepository(olderBank.id)).reopen();
   repository.injectFailure('getBank');

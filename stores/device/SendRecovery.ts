@@ -50,10 +50,10 @@ export class SendRecovery {
     if (this.context.getData().interruptedSend?.canRecover) this.verifyOffer();
   }
 
-  /** Removes the offer if its backup was deleted. */
-  handleBankListChange(): void {
+  /** Removes the offer if its send record is gone: deleting the backup deletes the record. */
+  async removeStaleOffer(): Promise<void> {
     if (this.context.getData().interruptedSend === null) return;
-    loadInterruptedSend(this.context.storage.bankRepository).then(
+    await loadInterruptedSend(this.context.storage.bankRepository).then(
       (send) => {
         if (send === null) this.publishOffer(null);
       },

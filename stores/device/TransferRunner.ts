@@ -1,5 +1,5 @@
 import { PATTERN_COUNT } from '@/domain/pattern';
-import { describeFailure } from '@/services/device/describeFailure';
+import { describeFailure, type FailureText } from '@/services/device/describeFailure';
 import type { DeviceSession } from '@/services/device/DeviceSession';
 import { DeviceError, TransferCancelledError } from '@/services/device/errors';
 import { Transfer, type WriteLog } from '@/services/device/Transfer';
@@ -88,11 +88,15 @@ export class TransferRunner {
     writeLog: WriteLog | undefined,
   ): void {
     const { getData, setData, showToast } = this.context;
-    const text = describeFailure(error, writeLog);
+    const ownText = describeFailure(error, writeLog);
     const hasWritten = writeLog?.hasStarted === true;
     if (error instanceof TransferCancelledError && !hasWritten) {
-      return showToast({ tone: 'info', ...text });
+      return showToast({ tone: 'info', ...ownText });
     }
+
+    // Only live send, failing ahead of this transfer, can have set `failure` since its start.
+    const liveFailure = getData().failure;
+    const text = liveFailure ? combineFailures(liveFailure, ownText, hasWritten) : ownText;
 
     const concernsSendRecord =
       kind === 'resume' || kind === 'restore' || (kind === 'sendBank' && hasWritten);
@@ -109,6 +113,17 @@ export class TransferRunner {
     );
     setData({ failure: { ...text, offersRecovery, retry } });
   }
+}
+
+/** Keeps the addresses that live send did not deliver, and the slot that it may have changed. */
+function combineFailures(
+  liveText: FailureText,
+  transferText: FailureText,
+  hasWritten: boolean,
+): FailureText {
+  return hasWritten
+    ? { message: transferText.message, detail: liveText.detail }
+    : { message: liveText.message, detail: `Your transfer failed too. ${liveText.detail}` };
 }
 
 function createInitialProgress(kind: TransferKind): Progress {

@@ -30,8 +30,8 @@ export function createTransferActions(
     });
   }
 
-  function sendPatternAt(patternIndex: number): Promise<void> {
-    const block = encodePatternBlock(editorStore.getState().bank.patterns[patternIndex]);
+  function sendPattern(bank: Bank, patternIndex: number): Promise<void> {
+    const block = encodePatternBlock(bank.patterns[patternIndex]);
     const address = formatPatternAddress(patternIndex);
     return runner.runReportedTransfer({
       kind: 'sendPattern',
@@ -39,7 +39,11 @@ export function createTransferActions(
         await writeBlocksSafely(transfer, [{ patternIndex, block }]);
         return transfer;
       },
-      retry: () => void sendPatternAt(patternIndex),
+      retry: () => {
+        // The failure notice outlives a change of working bank.
+        const workingBank = editorStore.getState().bank;
+        void sendPattern(workingBank.id === bank.id ? workingBank : bank, patternIndex);
+      },
       onSuccess: ({ writeLog, safetyBackup }) => {
         const backupText = safetyBackup ? ` ${describeBackup(safetyBackup)}` : '';
         showToast({
@@ -73,24 +77,33 @@ export function createTransferActions(
       session: plan.session,
       task: async (transfer) => {
         try {
-          return await executeBankSend(transfer, plan);
+          const backup = await executeBankSend(transfer, plan);
+          return { backup, laterBackup: transfer.safetyBackup };
         } finally {
           if (transfer.writeLog.hasStarted) await recovery.refreshOffer();
+          else await recovery.removeStaleOffer();
         }
       },
-      onSuccess: (backup) =>
+      onSuccess: ({ backup, laterBackup }) => {
+        // A slot that changed after the plan's read is in a second backup only.
+        const laterText =
+          laterBackup && laterBackup !== backup
+            ? ` Changes made on the device since are saved as “${laterBackup.name}”.`
+            : '';
         showToast({
           tone: 'success',
           message: `Sent ${formatPatternCount(plan.writes.length)} to the device`,
-          detail: describeBackup(backup),
-        }),
+          detail: describeBackup(backup) + laterText,
+        });
+      },
     });
   }
 
   return {
     backUpBank,
     readDeviceBank: () => runner.runTransfer({ kind: 'read', task: readBankContent }),
-    sendPattern: () => sendPatternAt(editorStore.getState().patternIndex),
+    sendPattern: () =>
+      sendPattern(editorStore.getState().bank, editorStore.getState().patternIndex),
     prepareBankSend,
     sendBank,
     cancelTransfer: () => runner.cancelTransfer(),

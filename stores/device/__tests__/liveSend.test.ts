@@ -11,6 +11,7 @@ import {
   getDeviceBlocks,
   loadBackups,
   recordCommands,
+  runAtWrite,
 } from '@/test/support/createDeviceHarness';
 
 const CONTENT = createSampleBankContent(1);
@@ -139,3 +140,30 @@ test.each(['unplug', 'silence', 'storage failure'])(
     expect(getDevice().failure?.detail).toContain('I-A-1, I-B-2');
   },
 );
+
+test('the failure of a Backup that waited behind it does not replace its report', async () => {
+  const { td3, getDevice, getEditor, getToast } = await createHarness();
+  runAtWrite(td3, 1, () => td3.setReplyLimit(0));
+  getEditor().duplicatePattern(10, 0);
+  await finishWrites();
+  await Promise.all([getDevice().backUpBank('Now'), jest.advanceTimersByTimeAsync(10_000)]);
+
+  const expectedText = {
+    message: 'Device stopped answering. I-A-1 may have changed.',
+    detail: expect.stringMatching(/transfer failed too.*Send I-A-1 again/),
+  };
+  expect(getDevice().failure).toMatchObject(expectedText);
+  expect(getToast()).toMatchObject(expectedText);
+});
+
+test('an edit that arrives after an earlier timeout restores the status Connected', async () => {
+  const { td3, getDevice, getEditor } = await createHarness();
+  td3.setReplyLimit(0);
+  await Promise.all([getDevice().backUpBank('Now'), jest.advanceTimersByTimeAsync(10_000)]);
+  td3.setReplyLimit(null);
+  getEditor().duplicatePattern(10, 0);
+  await finishWrites();
+
+  expect(getDeviceBlocks(td3)).toEqual(getBankBlocks(getEditor().bank));
+  expect(getDevice().status).toBe('connected');
+});

@@ -127,6 +127,17 @@ test('backs up a slot that was edited on the panel during the confirmation', asy
   expect(await bankRepository.isBlockBackedUp(20, PANEL_EDIT)).toBe(true);
 });
 
+test('names the second backup too, if a panel edit made one necessary', async () => {
+  const { td3, getDevice, getToast, sendBank } = await createHarness();
+  await getDevice().backUpBank('Mine');
+  await sendBank(TARGET, (plan) => {
+    td3.setPatternBlock(20, PANEL_EDIT);
+    return plan;
+  });
+
+  expect(getToast()?.detail).toMatch(/“Mine”.*“Before send \d+ \w+”/);
+});
+
 test('a slot that the first read returned altered is still saved before its write', async () => {
   const { td3, bankRepository, sendBank } = await createHarness();
   const originalBlock = td3.getPatternBlock(0);
@@ -244,6 +255,17 @@ describe('after the device goes silent at the tenth write', () => {
 
     expect(commands).not.toContain(0x78);
     expect(getToast()?.message).toBe('The backup was deleted. Nothing was changed.');
+  });
+
+  test('a confirmed Send bank that finds nothing left to write withdraws both offers', async () => {
+    const { td3, getDevice, sendBank } = await createInterruptedHarness();
+    await getDevice().reconnect();
+    await sendBank(TARGET, (plan) => {
+      createLoadedTd3(TARGET, td3);
+      return plan;
+    });
+
+    expect(getDevice().interruptedSend).toBeNull();
   });
 
   test('dismissing the offers keeps the backup', async () => {

@@ -37,6 +37,40 @@ describe('Send pattern', () => {
     expect(getToast()?.detail).toContain('Select I-A-3 on the TD-3');
   });
 
+  test('backs up its own earlier write after the bank that held it is deleted', async () => {
+    const { td3, bankRepository, bankListStore, getDevice } = await createHarness();
+    await getDevice().sendPattern();
+    const sentBlock = td3.getPatternBlock(2);
+    await bankListStore.getState().deleteBank(WORKING_BANK.id);
+    await bankListStore.getState().openBank((await loadBackups(bankRepository))[0].id, 2);
+    await getDevice().sendPattern();
+
+    expect(td3.getPatternBlock(2)).not.toEqual(sentBlock);
+    expect(await bankRepository.isBlockBackedUp(2, sentBlock)).toBe(true);
+  });
+
+  test('Try again sends the pattern that failed, although another bank is open', async () => {
+    const { td3, bankListStore, getDevice } = await createHarness();
+    td3.injectFault('refusal');
+    await getDevice().sendPattern();
+    await bankListStore.getState().createEmptyBank();
+    getDevice().failure!.retry!();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getDeviceBlocks(td3)[2]).toBe(getBankBlocks(WORKING_BANK)[2]);
+  });
+
+  test('Try again includes an edit made to the same bank after the failure', async () => {
+    const { td3, getDevice, getEditor } = await createHarness();
+    td3.injectFault('refusal');
+    await getDevice().sendPattern();
+    getEditor().duplicatePattern(10, 2);
+    getDevice().failure!.retry!();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getDeviceBlocks(td3)[2]).toBe(getBankBlocks(WORKING_BANK)[10]);
+  });
+
   test('T2: the pitches after a rest stay on their steps through Send and Backup', async () => {
     const content = createClearedBankContent();
     const notes = content.patterns[2].notes.map((_, index) => ({
