@@ -162,7 +162,7 @@ describe('the editor’s menu', () => {
 });
 
 test('a device that identifies itself but returns no pattern is read only once', async () => {
-  const td3 = createTd3WithBank(DEVICE_BANK, 0);
+  const td3 = createTd3WithBank(DEVICE_BANK, 200);
   let readCount = 0;
   td3.subscribeToInput((message) => {
     if (message[7] !== 0x77) return;
@@ -171,7 +171,7 @@ test('a device that identifies itself but returns no pattern is read only once',
   });
   await renderBankScreen([LIVE_BANK], { td3 });
 
-  for (let second = 0; second < 20; second++) await advanceTime(1000);
+  for (let index = 0; index < 100; index++) await advanceTime(100);
 
   expect(readCount).toBe(1);
 });
