@@ -48,7 +48,7 @@ function parseDefinition(source: string) {
   );
   return {
     name: listMatches(source, /\bName\("(\w+)"\)/g)[0],
-    events: listMatches(listMatches(source, /\bEvents\((.+)\)/g)[0], /"(\w+)"/g),
+    events: listMatches(listMatches(source, /\bEvents\((.+)\)/g)[0] ?? '', /"(\w+)"/g),
     functions: [...functions].map(([, asyncPrefix, name, parameters]) =>
       formatSignature(
         name,
@@ -84,6 +84,34 @@ describe.each([
     for (const source of [swiftSource, kotlinSource]) {
       expect(listMatches(source, /sendEvent\(\s*"(\w+)"/g)).toEqual(binding.events);
     }
+  });
+});
+
+describe("the plugin's modules", () => {
+  const readPluginFile = (filePath: string) => readProjectFile(`modules/citric-plugin/${filePath}`);
+  const binding = parseBinding(readPluginFile('CitricPlugin.ts'));
+
+  test('CitricPlugin: Swift defines the name, events and signatures of the binding', () => {
+    expect(binding.functions).not.toEqual([]);
+    expect(parseDefinition(readPluginFile('ios/CitricPluginModule.swift'))).toEqual(binding);
+  });
+
+  test('CitricPlugin: Swift sends exactly the declared events', () => {
+    const sentEvents = listMatches(
+      readPluginFile('ios/PluginInstance.swift'),
+      /sendEvent\(\s*"(\w+)"/g,
+    );
+
+    expect(new Set(sentEvents)).toEqual(new Set(binding.events));
+  });
+
+  test('CitricAppGroup: Swift defines the name of the binding and the signatures of SharedDirectory', () => {
+    const { name, functions } = parseDefinition(readPluginFile('ios/CitricAppGroupModule.swift'));
+
+    expect(readPluginFile('CitricAppGroup.ts')).toContain(`>('${name}')`);
+    expect(functions).toEqual(
+      parseBinding(readProjectFile('services/plugin/SharedDirectory.ts')).functions,
+    );
   });
 });
 
