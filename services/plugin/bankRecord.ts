@@ -7,6 +7,7 @@ import { encodePatternBlock, PATTERN_BLOCK_LENGTH } from '@/formats/patternBlock
 import { decodePatternRow } from '@/services/storage/patternRow';
 
 // The JSON form of a bank. Hosts keep it in their projects, so a change needs a new version.
+// test/plugin/savedFormats.test.ts pins it, including the part that `decodePatternRow` reads.
 
 export const PatternIndexSchema = v.pipe(
   v.number(),

@@ -23,6 +23,7 @@ describe('the state of the audio unit, with the real engine and no view', () => 
   test.each([
     ['a new instance plays the default state', 'defaultState'],
     ['B3: a restored state plays the same notes on the same channel', 'restore'],
+    ['the bytes of a version 1 state play and are saved unchanged', 'version1State'],
     ['restoring the current state does not reload the editor', 'equalRestore'],
     ['B6: an edit does not reach another instance', 'independence'],
     ['an editor from before a restore cannot overwrite it', 'outdatedEditor'],

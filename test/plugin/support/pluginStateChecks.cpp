@@ -83,6 +83,25 @@ void checkRestore() {
   EXPECT(restored.state.save() == original.state.save());
 }
 
+/// Users' projects hold this layout. Never change the bytes: a changed layout needs a new version.
+void checkVersion1State() {
+  using namespace std::string_literals;
+  // Version, channel, steps per beat and row count; five rows; the document; the checksum.
+  const std::string state =
+      "\x01\x00\x00\x00\x05\x00\x00\x00\x03\x00\x00\x00\x05\x00\x00\x00"
+      "\x1C\x7F\x0C\x01\x37\x40\x1B\x00\x2D\x40\x1B\x00\x2D\x40\x0C\x00\x00\x00\x00\x00"
+      "{}"
+      "\x02\x0D\x3E\x2C"s;
+
+  Instance instance;
+  instance.state.restore({state, ""});
+  EXPECT(!instance.state.getEditorState().hasRefusedState);
+  EXPECT(instance.state.getEditorState().document == "{}");
+  EXPECT(instance.playTwoSteps() == Notes({28, 55}));
+  EXPECT(instance.lastStatusByte == 0x94);
+  EXPECT(instance.state.save().state == state);
+}
+
 void checkEqualRestore() {
   Instance instance;
   instance.edit(40, 43, "a");
@@ -177,7 +196,7 @@ int main(int, char** arguments) {
       {"equalRestore", checkEqualRestore},     {"independence", checkIndependence},
       {"outdatedEditor", checkOutdatedEditor}, {"damagedBytes", checkDamagedBytes},
       {"invalidContent", checkInvalidContent}, {"refusalRoundTrip", checkRefusalRoundTrip},
-      {"concurrentSave", checkConcurrentSave},
+      {"concurrentSave", checkConcurrentSave}, {"version1State", checkVersion1State},
   };
   checks.at(arguments[1])();
 }
