@@ -100,8 +100,8 @@ export class FakeTd3 {
     this.remainingReplyCount = replyCount;
   }
 
-  /** Applies `fault` to the next request only. */
-  injectFault(fault: FakeTd3Fault): void {
+  /** Applies `fault` to the next request only. Null removes a fault that has not occurred yet. */
+  injectFault(fault: FakeTd3Fault | null): void {
     this.nextFault = fault;
   }
 

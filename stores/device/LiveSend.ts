@@ -27,6 +27,9 @@ export class LiveSend {
   /** Edits that wait for the previous session fail on its closed ports and are reported. */
   setSession(session: DeviceSession | null, isEnabled: boolean): void {
     this.flush();
+    if (this.context.getData().isLiveSendEnabled) {
+      this.disableWithToast('The TD-3 was disconnected, so your next edits stay on this phone.');
+    }
     this.sender =
       session &&
       new LiveSender(session, this.context.storage, {
@@ -55,18 +58,19 @@ export class LiveSend {
     const edit = lastEdit === previousState.lastEdit ? null : lastEdit;
 
     if (bank.id !== previousState.bank.id && !edit?.isBankCopy) {
-      this.setEnabled(false);
-      this.context.showToast({
-        tone: 'info',
-        message: 'Live send is off',
-        detail: 'You opened another bank. Turn it on again on the Device screen.',
-      });
+      this.disableWithToast('You opened another bank. Turn it on again on the Device screen.');
     } else if (edit?.isContentChange) {
       const block = encodePatternBlock(bank.patterns[edit.patternIndex]);
       const previousBlock = encodePatternBlock(previousState.bank.patterns[edit.patternIndex]);
       if (!areBlocksEqual(block, previousBlock))
         this.sender?.scheduleWrite(edit.patternIndex, block);
     }
+  }
+
+  /** The editor does not show whether live send is on, so the user is told when it stops. */
+  private disableWithToast(detail: string): void {
+    this.setEnabled(false);
+    this.context.showToast({ tone: 'info', message: 'Live send is off', detail });
   }
 
   private handleSent({ safetyBackup }: Transfer): void {

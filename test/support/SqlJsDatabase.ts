@@ -29,6 +29,11 @@ export class SqlJsDatabase implements SqlDatabase {
     return file;
   }
 
+  /** Frees the WebAssembly memory, which the garbage collector does not reclaim. */
+  close() {
+    this.connection?.close();
+  }
+
   async execAsync(source: string) {
     this.recordStatement(source, []);
     this.connection.exec(source);

@@ -167,3 +167,13 @@ test('an edit that arrives after an earlier timeout restores the status Connecte
   expect(getDeviceBlocks(td3)).toEqual(getBankBlocks(getEditor().bank));
   expect(getDevice().status).toBe('connected');
 });
+
+test('says that it is off after the cable was plugged in again', async () => {
+  const { td3, midiPort, getDevice, getToast } = await createHarness();
+  midiPort.detachDevice(td3);
+  midiPort.attachDevice(td3);
+  await finishWrites();
+
+  expect(getDevice()).toMatchObject({ status: 'connected', isLiveSendEnabled: false });
+  expect(getToast()?.message).toBe('Live send is off');
+});
