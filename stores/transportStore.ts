@@ -57,8 +57,8 @@ export function createTransportStore({
     setBpm: (bpm) => {
       if (isHostControlled || editorStore.getState().isLocked) return;
       const tempo = clampTempo(bpm);
-      applyTempo(tempo);
       editorStore.getState().setTempo(tempo);
+      applyTempo(tempo);
     },
     tapTempo: (timeMs) => {
       tapTimesMs = appendTap(tapTimesMs, timeMs);
@@ -76,6 +76,12 @@ export function createTransportStore({
     if (bpm === store.getState().bpm) return;
     store.setState({ bpm });
     audioVoice.setTempo(bpm);
+  }
+
+  /** While stopped, the tempo is the open pattern's. While playing, opening a pattern keeps it. */
+  function loadPatternTempo(): void {
+    if (isHostControlled || store.getState().isPlaying) return;
+    applyTempo(selectPattern(editorStore.getState()).tempo);
   }
 
   function applySnapshot({ tempo, isPlaying, stepIndex }: TransportSnapshot): void {
@@ -96,13 +102,8 @@ export function createTransportStore({
   }
 
   const unsubscribeFromTransport = hostTransport.subscribe(applySnapshot);
-  const unsubscribeFromEditor = editorStore.subscribe((state, previous) => {
-    if (isHostControlled || store.getState().isPlaying) return;
-    const { tempo } = selectPattern(state);
-    const isOtherPattern =
-      state.patternIndex !== previous.patternIndex || state.bank.id !== previous.bank.id;
-    if (isOtherPattern || tempo !== selectPattern(previous).tempo) applyTempo(tempo);
-  });
+  const unsubscribeFromEditor = editorStore.subscribe(loadPatternTempo);
+  store.subscribe(loadPatternTempo);
 
   if (!isHostControlled) audioVoice.setTempo(store.getState().bpm);
   applySnapshot(hostTransport.getSnapshot());

@@ -65,6 +65,14 @@ test('opening a pattern while playing changes the notes and keeps the tempo', as
   expect(getFieldValue('BPM')).toBe('140');
 });
 
+test('after Stop the tempo is that of the open pattern, which exports use', async () => {
+  await renderEditor({ ...LINE, tempo: 140 });
+  await press('Play');
+  await press('Slot 2', 'radio');
+  await press('Stop');
+  expect(getFieldValue('BPM')).toBe('120');
+});
+
 test('T13: the playhead follows the step that the engine reports', async () => {
   const { hostTransport } = await renderEditor(LINE);
   await press('Play');
