@@ -40,6 +40,14 @@ describe('advance', () => {
     expect(getState().cursorIndex).toBe(0);
   });
 
+  test('from past the count does not wrap onto the played steps', () => {
+    const { editor, getState } = createEditor();
+    editor.setCursor(8);
+    editor.enterNote(E2);
+    editor.enterNote(E2);
+    expect(getState().cursorIndex).toBe(9);
+  });
+
   test('is cancelled by a cursor move', () => {
     const { editor, getState } = createEditor();
     editor.enterNote(E2);

@@ -2,7 +2,7 @@ import type { Bank } from '@/domain/bank';
 import type { StepFlag } from '@/domain/edits';
 import type { RandomParams } from '@/domain/generator';
 import type { History } from '@/domain/history';
-import type { Pattern, Pitch } from '@/domain/pattern';
+import { MAX_STEP_COUNT, type Pattern, type Pitch } from '@/domain/pattern';
 
 export interface EditRecord {
   readonly patternIndex: number;
@@ -79,12 +79,11 @@ export function selectPattern(state: EditorData): Pattern {
   return state.bank.patterns[state.patternIndex];
 }
 
-/** Returns the step beside the cursor, wrapping at the step count. */
+/** Returns the step beside the cursor. It wraps at the step count, or from past the count at 16. */
 export function selectAdjacentIndex(state: EditorData, direction: 1 | -1): number {
   const { steps } = selectPattern(state);
-  const index = state.cursorIndex + direction;
-  if (index >= 0 && index < steps) return index;
-  return direction === 1 ? 0 : steps - 1;
+  const length = state.cursorIndex < steps ? steps : MAX_STEP_COUNT;
+  return (state.cursorIndex + direction + length) % length;
 }
 
 /** Returns the step that the next entry writes. */
