@@ -55,7 +55,8 @@ function KeyHint(): ReactElement {
       </View>
       <Touchable
         label="Dismiss hint"
-        style={styles.dismiss}
+        // On Android, gesture handlers also receive a touch on a view that has no background.
+        style={[styles.dismiss, { backgroundColor: colors.selected }]}
         onPress={() => updateSettings({ isKeyHintDismissed: true })}
       >
         <Icon name="x" size={18} color="onSelected" />
@@ -109,6 +110,7 @@ const styles = StyleSheet.create({
     height: TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
+    borderRadius: RADIUS.md,
   },
   notice: {
     alignSelf: 'center',

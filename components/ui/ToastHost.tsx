@@ -74,7 +74,8 @@ export function ToastHost(): ReactElement | null {
         {action && (
           <Touchable
             label={action.label}
-            style={styles.action}
+            // On Android, gesture handlers also receive a touch on a view that has no background.
+            style={[styles.action, { backgroundColor: colors.surface }]}
             onPress={() => {
               if (!currentToast) return;
               dismissToast();
@@ -119,5 +120,10 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   text: { flex: 1 },
-  action: { minWidth: TOUCH_SIZE, justifyContent: 'center', paddingRight: SPACING.lg },
+  action: {
+    minWidth: TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingRight: SPACING.lg,
+    borderRadius: RADIUS.lg,
+  },
 });

@@ -51,10 +51,11 @@ function createRollGesture(context: TouchContext): { gesture: PanGesture; cancel
     endSession(touch.id);
   }
 
+  // Touch events arrive without activation. An active Pan cancels the presses of other fingers,
+  // so the default `minDistance` stays: a tap on a key can then overlap a tap on Rest or Tie.
   const gesture = Gesture.Pan()
     .withTestId('piano-roll-gesture')
     .runOnJS(true)
-    .minDistance(0)
     .onTouchesDown(({ changedTouches }) => changedTouches.forEach(handleDown))
     .onTouchesMove(({ changedTouches }) =>
       changedTouches.forEach((touch) => sessions.get(touch.id)?.move(touch)),
