@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -21,7 +21,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { isShort } = useRootSize();
   return (
     <View
-      role="tablist"
+      // VoiceOver announces tabs only inside a native view with the iOS-only `tabbar` role.
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
+      collapsable={false}
       style={[
         { backgroundColor: colors.tabBar, borderColor: colors.border },
         { paddingLeft: insets.left, paddingBottom: insets.bottom },

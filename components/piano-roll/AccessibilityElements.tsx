@@ -1,6 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { type AccessibilityRole, View } from 'react-native';
 
+import {
+  type AccessibilityActions,
+  getAccessibilityActionProps,
+} from '@/components/ui/getAccessibilityActionProps';
 import { countNotesInOctave } from '@/domain/octaveView';
 import { formatSpokenNoteName, getNoteNumber, isNoteInRange } from '@/domain/pitch';
 import { useEditorStore, useStores } from '@/hooks/useStores';
@@ -104,8 +108,7 @@ interface ActionElementProps {
   readonly label: string;
   readonly box: Box;
   readonly isSelected: boolean;
-  /** By accessibility action name. */
-  readonly actions: Record<string, readonly [label: string, run: () => void]>;
+  readonly actions: AccessibilityActions;
 }
 
 function ActionElement({
@@ -123,11 +126,7 @@ function ActionElement({
       accessibilityRole={role}
       aria-label={label}
       aria-selected={isSelected}
-      accessibilityActions={Object.entries(actions).map(([name, [actionLabel]]) => ({
-        name,
-        label: actionLabel,
-      }))}
-      onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName]?.[1]()}
+      {...getAccessibilityActionProps(actions)}
       style={{ position: 'absolute', left: x, top: y, width, height }}
     />
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
@@ -19,6 +19,7 @@ export function Stepper({ label, value, min, max, onValueChange }: StepperProps)
   function changeValue(delta: number): void {
     playSelectionHaptic();
     onValueChange(value + delta);
+    AccessibilityInfo.announceForAccessibility(`${label} ${value + delta}`);
   }
 
   return (
@@ -34,7 +35,6 @@ export function Stepper({ label, value, min, max, onValueChange }: StepperProps)
         font="monoBold"
         isFixedSize
         aria-label={`${label} ${value}`}
-        aria-live="polite"
         style={styles.value}
       >
         {value}

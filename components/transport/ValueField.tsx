@@ -4,6 +4,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { toolStyles } from '@/components/editor/ToolButton';
 import { AppText } from '@/components/ui/AppText';
+import {
+  type AccessibilityActions,
+  getAccessibilityActionProps,
+} from '@/components/ui/getAccessibilityActionProps';
 import { useTheme } from '@/hooks/useTheme';
 import { playImpactHaptic } from '@/services/haptics';
 
@@ -71,10 +75,10 @@ export function ValueField({
     .maxDistance(DRAG_THRESHOLD)
     .onStart(onTap);
 
-  const actions: Record<string, () => void> = {
-    increment: () => onAdjust(1),
-    decrement: () => onAdjust(-1),
-    activate: onHold,
+  const actions: AccessibilityActions = {
+    increment: ['Increase', () => onAdjust(1)],
+    decrement: ['Decrease', () => onAdjust(-1)],
+    activate: ['Choose a value', onHold],
   };
 
   return (
@@ -82,14 +86,12 @@ export function ValueField({
       <View
         accessible
         collapsable={false}
-        role="slider"
+        // iOS derives no adjustable trait from `role="slider"`.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
         aria-disabled={disabled}
-        accessibilityActions={Object.keys(actions).map((name) => ({ name }))}
-        onAccessibilityAction={({ nativeEvent }) => {
-          if (!disabled) actions[nativeEvent.actionName]?.();
-        }}
+        {...getAccessibilityActionProps(disabled ? {} : actions)}
         style={[
           toolStyles.card,
           { backgroundColor: disabled ? colors.inset : colors.control },

@@ -1,11 +1,16 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SPACING, TOUCH_SIZE } from '@/constants/layout';
+import { clamp } from '@/domain/clamp';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
+import { getAccessibilityActionProps } from './getAccessibilityActionProps';
+
+/** The number of screen reader increments from `min` to `max`, unless `step` is coarser. */
+const INCREMENT_COUNT = 20;
 
 interface SliderRowProps {
   readonly title: string;
@@ -33,10 +38,25 @@ export function SliderRow({
   onValueChange,
 }: SliderRowProps): ReactElement {
   const { colors } = useTheme();
+  const increment = step * Math.ceil((max - min) / step / INCREMENT_COUNT);
+  const adjustValue = (offset: number): void => onValueChange(clamp(value + offset, min, max));
+  // The row is the accessibility element, because VoiceOver cannot adjust the library's view.
+  const accessibilityProps: ViewProps = {
+    accessible: true,
+    accessibilityRole: 'adjustable',
+    accessibilityHint: description,
+    'aria-label': title,
+    'aria-valuetext': valueText,
+    ...getAccessibilityActionProps({
+      increment: ['Increase', () => adjustValue(increment)],
+      decrement: ['Decrease', () => adjustValue(-increment)],
+    }),
+  };
+
   const slider = (
     <Slider
-      accessibilityLabel={title}
-      accessibilityValue={{ text: valueText }}
+      aria-hidden
+      importantForAccessibility="no"
       value={value}
       minimumValue={min}
       maximumValue={max}
@@ -62,7 +82,7 @@ export function SliderRow({
 
   if (isInline) {
     return (
-      <View style={[styles.heading, styles.inlineRow]}>
+      <View style={[styles.heading, styles.inlineRow]} {...accessibilityProps}>
         {titleText}
         {slider}
         {valueLabel}
@@ -70,7 +90,7 @@ export function SliderRow({
     );
   }
   return (
-    <View style={styles.row}>
+    <View style={styles.row} {...accessibilityProps}>
       <View style={styles.heading}>
         {titleText}
         {valueLabel}

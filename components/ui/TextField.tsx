@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type TextInputProps, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText, AppTextInput } from './AppText';
@@ -14,6 +15,7 @@ interface TextFieldProps extends TextInputProps {
 /** The focused input of a sheet, with its label above and its error below. */
 export function TextField({ label, error, style, ...inputProps }: TextFieldProps): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <AppText variant="label" color="textSecondary" aria-hidden>
