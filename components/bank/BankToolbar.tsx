@@ -30,6 +30,8 @@ export function BankToolbar({
   const { width } = useRootSize();
   const hasIcons = width >= MIN_WIDTH_FOR_ICONS;
   const isOneRow = width >= MIN_WIDTH_FOR_ONE_ROW;
+  // In Yoga, growing children make a content-sized row take its parent's whole width.
+  const buttonStyle = [styles.button, !isOneRow && styles.growingButton];
   return (
     <View style={[styles.toolbar, isOneRow && styles.oneRow]}>
       <View style={[styles.row, isOneRow && styles.flexible]}>
@@ -51,7 +53,7 @@ export function BankToolbar({
           title="Import"
           icon={hasIcons ? 'download' : undefined}
           isCompact
-          style={styles.button}
+          style={buttonStyle}
           onPress={onImport}
         />
         <Button
@@ -59,7 +61,7 @@ export function BankToolbar({
           icon={hasIcons ? 'share' : undefined}
           isCompact
           disabled={isExportDisabled}
-          style={styles.button}
+          style={buttonStyle}
           onPress={onExportSqs}
         />
         <Button
@@ -68,7 +70,7 @@ export function BankToolbar({
           icon={hasIcons ? 'music' : undefined}
           isCompact
           disabled={isExportDisabled}
-          style={styles.button}
+          style={buttonStyle}
           onPress={onExportMidi}
         />
       </View>
@@ -81,6 +83,7 @@ const styles = StyleSheet.create({
   oneRow: { flexDirection: 'row' },
   row: { flexDirection: 'row', gap: 6 },
   flexible: { flex: 1 },
-  button: { flexGrow: 1, flexShrink: 1 },
+  button: { flexShrink: 1 },
+  growingButton: { flexGrow: 1 },
   openButton: { alignSelf: 'center', paddingHorizontal: SPACING.md },
 });

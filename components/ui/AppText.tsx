@@ -12,6 +12,12 @@ import {
 import { FontScalingContext } from '@/contexts/FontScalingContext';
 import { useTheme } from '@/hooks/useTheme';
 
+/**
+ * iOS shrinks the font but not a fixed `lineHeight`. If rounding leaves the frame a fraction
+ * shorter than the line, no size fits and the text is drawn at 4 pt.
+ */
+const FITTED_TEXT_STYLE = { lineHeight: undefined, includeFontPadding: false };
+
 interface AppTextProps extends TextProps {
   readonly variant?: TextVariant;
   /** Overrides the variant's font. */
@@ -40,6 +46,7 @@ export function AppText({
         { color: colors[color] },
         font && { fontFamily: FONTS[font] },
         style,
+        textProps.adjustsFontSizeToFit && FITTED_TEXT_STYLE,
       ]}
       {...textProps}
     />

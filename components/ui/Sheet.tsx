@@ -14,6 +14,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { IsSheetOpenContext } from '@/contexts/SheetContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useRootSize } from '@/hooks/useRootSize';
 import { useSheets } from '@/hooks/useSheets';
 import { useTheme } from '@/hooks/useTheme';
@@ -24,6 +26,8 @@ import { SheetProgressContext } from './SheetHost';
 
 const MAX_WIDTH = { regular: 480, large: 780 } as const;
 const SLIDE_DISTANCE = 80;
+/** The height above the keyboard that a title, a text field and a footer need in one column. */
+const MIN_COLUMN_HEIGHT = 240;
 
 interface SheetProps {
   readonly title: string;
@@ -56,7 +60,12 @@ export function Sheet({
   const { width, isWide, isShort } = useRootSize();
   const insets = useSafeAreaInsets();
   const progress = use(SheetProgressContext);
+  const [frameSize, handleFrameLayout] = useMeasuredSize();
   const isCentered = isWide || isShort;
+  // A landscape keyboard leaves as little as 130 pt: Close, the field and the footer share one row.
+  const isOneRow =
+    hasTextInput && isShort && frameSize !== null && frameSize.height < MIN_COLUMN_HEIGHT;
+  useAnnouncement(title);
 
   const dismiss = (): void => {
     closeSheet();
@@ -80,6 +89,8 @@ export function Sheet({
         />
       </Animated.View>
       <View
+        testID="sheet-frame"
+        onLayout={handleFrameLayout}
         style={[
           styles.frame,
           { paddingTop: insets.top + SPACING.sm },
@@ -88,6 +99,7 @@ export function Sheet({
             paddingBottom: Math.max(insets.bottom, SPACING.sm),
             paddingHorizontal: Math.max(insets.left, insets.right, SPACING.sm),
           },
+          isOneRow && { paddingTop: insets.top, paddingBottom: 0 },
         ]}
       >
         <Animated.View
@@ -99,26 +111,36 @@ export function Sheet({
             isCentered
               ? [styles.card, { maxWidth: MAX_WIDTH[size] }]
               : { paddingBottom: insets.bottom },
+            isOneRow && styles.oneRowPanel,
             { backgroundColor: colors.background, borderColor: colors.border },
             { opacity: progress, transform: [{ translateY }] },
           ]}
         >
           <GestureDetector gesture={swipeDown}>
-            <View style={[styles.header, isShort && styles.shortHeader]} collapsable={false}>
+            <View
+              style={[
+                styles.header,
+                isShort && styles.shortHeader,
+                isOneRow && styles.oneRowHeader,
+              ]}
+              collapsable={false}
+            >
               {!isCentered && (
                 <View
                   style={[styles.handle, { backgroundColor: colors.track, left: width / 2 - 18 }]}
                 />
               )}
-              <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-                {title}
-              </AppText>
+              {!isOneRow && (
+                <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+                  {title}
+                </AppText>
+              )}
               <IconButton icon="x" label="Close" onPress={dismiss} />
             </View>
           </GestureDetector>
           {isScrollable ? (
             <ScrollView
-              style={styles.scroller}
+              style={[styles.scroller, isOneRow && styles.oneRowScroller]}
               contentContainerStyle={bodyStyle}
               keyboardShouldPersistTaps="handled"
             >
@@ -127,7 +149,17 @@ export function Sheet({
           ) : (
             <View style={[styles.scroller, bodyStyle]}>{children}</View>
           )}
-          {footer && <View style={[styles.footer, isShort && styles.shortFooter]}>{footer}</View>}
+          {footer && (
+            <View
+              style={[
+                styles.footer,
+                isShort && styles.shortFooter,
+                isOneRow && styles.oneRowFooter,
+              ]}
+            >
+              {footer}
+            </View>
+          )}
         </Animated.View>
       </View>
     </KeyboardAvoidingView>
@@ -174,4 +206,8 @@ const styles = StyleSheet.create({
   shortBody: { gap: SPACING.sm, paddingBottom: SPACING.sm },
   footer: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.xs },
   shortFooter: { paddingBottom: SPACING.sm },
+  oneRowPanel: { maxWidth: MAX_WIDTH.large, flexDirection: 'row' },
+  oneRowHeader: { paddingTop: 0, paddingLeft: SPACING.sm, paddingRight: 0 },
+  oneRowScroller: { flexGrow: 1, flexBasis: 0 },
+  oneRowFooter: { width: '48%', alignItems: 'flex-end', paddingLeft: 0 },
 });

@@ -45,7 +45,11 @@ export function SheetHost({ children }: { readonly children: ReactNode }): React
           {children}
         </View>
         {isMounted && sheet && (
-          <View style={[StyleSheet.absoluteFill, !isOpen && styles.closing]} aria-hidden={!isOpen}>
+          <View
+            style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+            aria-hidden={!isOpen}
+            collapsable={false}
+          >
             <SheetProgressContext value={progress}>
               <Fragment key={sheet.key}>{sheet.element}</Fragment>
             </SheetProgressContext>
