@@ -76,7 +76,7 @@ export const GRADIENT_COLORS: ThemeColors = {
   ...DARK_COLORS,
   control: 'rgba(255, 255, 255, 0.11)',
   inset: 'rgba(0, 0, 0, 0.26)',
-  textSecondary: '#F0F2F6',
+  textSecondary: '#FCFCFE',
 };
 
 /** The piano roll and the mini-rolls, the same in every theme. */
