@@ -19,6 +19,18 @@ const ALLOW_APPLICATION_API = `
     end
 `;
 
+function createPrivacyManifestStep(targetName) {
+  return `
+    # The App Store requires a privacy manifest beside each executable. React Native generates one
+    # for all pods, but adds it to the app only.
+    user_project = installer.aggregate_targets.first.user_project
+    privacy_manifest = user_project.files.find { |file| file.path&.end_with?('PrivacyInfo.xcprivacy') }
+    extension_target = user_project.native_targets.find { |target| target.name == '${targetName}' }
+    extension_target.resources_build_phase.add_file_reference(privacy_manifest, true)
+    user_project.save
+`;
+}
+
 /**
  * Returns `podfile` with a target that repeats the app's React Native setup.
  * @param {string} podfile
@@ -32,7 +44,8 @@ function addExtensionPods(podfile, targetName) {
   if (reactNativeSetup === undefined || !POST_INSTALL_CALL_PATTERN.test(podfile)) {
     throw new Error('The Podfile lacks use_expo_modules! or react_native_post_install.');
   }
-  return `${podfile.replace(POST_INSTALL_CALL_PATTERN, (call) => call + ALLOW_APPLICATION_API)}
+  const postInstallSteps = ALLOW_APPLICATION_API + createPrivacyManifestStep(targetName);
+  return `${podfile.replace(POST_INSTALL_CALL_PATTERN, (call) => call + postInstallSteps)}
 target '${targetName}' do
   use_expo_modules!(exclude: %w[${EXCLUDED_PACKAGES.join(' ')}])
 ${reactNativeSetup}end

@@ -161,6 +161,12 @@ describe('the Podfile', () => {
       /post_install do[\s\S]+\['APPLICATION_EXTENSION_API_ONLY'\] = 'NO'/,
     );
   });
+
+  test("adds React Native's privacy manifest to the extension after generating it", () => {
+    expect(readIosFile('Podfile')).toMatch(
+      /react_native_post_install\([\s\S]+'CitricAUv3'.+\n.+add_file_reference\(privacy_manifest/,
+    );
+  });
 });
 
 test.each([
