@@ -109,6 +109,7 @@ describe("the plugin's modules", () => {
     const { name, functions } = parseDefinition(readPluginFile('ios/CitricAppGroupModule.swift'));
 
     expect(readPluginFile('CitricAppGroup.ts')).toContain(`>('${name}')`);
+    expect(functions).not.toEqual([]);
     expect(functions).toEqual(
       parseBinding(readProjectFile('services/plugin/SharedDirectory.ts')).functions,
     );
