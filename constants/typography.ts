@@ -21,5 +21,5 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
-/** Limits of the system's text scale: for text that can wrap, and inside fixed-size controls. */
-export const MAX_FONT_SCALE = { flowing: 2, fixed: 1.15 } as const;
+/** Limits of the system's text scale: for text that can wrap, in a row of buttons, and at a fixed size. */
+export const MAX_FONT_SCALE = { flowing: 2, button: 1.4, fixed: 1.15 } as const;

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -52,6 +53,7 @@ export function Button({
         variant={isCompact ? 'label' : 'body'}
         font="semibold"
         color={content}
+        maxFontSizeMultiplier={isCompact ? MAX_FONT_SCALE.fixed : MAX_FONT_SCALE.button}
         style={styles.title}
       >
         {title}

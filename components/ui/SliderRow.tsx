@@ -70,7 +70,13 @@ export function SliderRow({
     />
   );
   const titleText = (
-    <AppText font="semibold" style={isInline ? styles.inlineTitle : styles.title} aria-hidden>
+    <AppText
+      font="semibold"
+      isFixedSize={isInline}
+      numberOfLines={2}
+      style={isInline ? styles.inlineTitle : styles.title}
+      aria-hidden
+    >
       {title}
     </AppText>
   );
