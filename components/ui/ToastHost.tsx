@@ -27,7 +27,7 @@ function getDurationMs(toast: Toast): number {
   return BASE_DURATION_MS + readingMs + (toast.action ? ACTION_DURATION_MS : 0);
 }
 
-/** Shows the current toast at the top. Touches pass through it, except on its action. */
+/** Shows the current toast at the top. A tap dismisses it. */
 export function ToastHost(): ReactElement | null {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -58,7 +58,13 @@ export function ToastHost(): ReactElement | null {
           { opacity: progress, transform: [{ translateY }] },
         ]}
       >
-        <View style={styles.content}>
+        <Touchable
+          label={getToastText(toast)}
+          role="alert"
+          accessibilityHint="Dismisses the message"
+          style={styles.content}
+          onPress={dismissToast}
+        >
           <Icon name={TONES[toast.tone].icon} color={TONES[toast.tone].color} />
           <View style={styles.text}>
             <AppText variant="label" font="semibold">
@@ -70,12 +76,11 @@ export function ToastHost(): ReactElement | null {
               </AppText>
             )}
           </View>
-        </View>
+        </Touchable>
         {action && (
           <Touchable
             label={action.label}
-            // On Android, gesture handlers also receive a touch on a view that has no background.
-            style={[styles.action, { backgroundColor: colors.surface }]}
+            style={styles.action}
             onPress={() => {
               if (!currentToast) return;
               dismissToast();
@@ -107,7 +112,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.lg,
     borderWidth: 1,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.35)',
-    pointerEvents: 'box-none',
   },
   content: {
     flex: 1,
@@ -117,13 +121,11 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
-    pointerEvents: 'none',
   },
   text: { flex: 1 },
   action: {
     minWidth: TOUCH_SIZE,
     justifyContent: 'center',
     paddingRight: SPACING.lg,
-    borderRadius: RADIUS.lg,
   },
 });

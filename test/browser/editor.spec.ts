@@ -109,6 +109,17 @@ test('the computer keyboard enters notes', async ({ page }) => {
   await expectStep(page, 2, 'F sharp 2');
 });
 
+test('a tap on a toast dismisses it and reaches no control below', async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await page.keyboard.press('KeyD');
+  await expect(page.getByTestId('toast')).toBeVisible();
+  const field = page.getByRole('slider', { name: 'Steps' });
+  const { x, y } = await getCenter(field);
+  await page.touchscreen.tap(x, y);
+  await expect(page.getByTestId('toast')).toBeHidden();
+  await expect(field).toHaveText('16STEPS');
+});
+
 for (const [width, height] of [
   [320, 568],
   [390, 844],
