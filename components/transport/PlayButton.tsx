@@ -21,7 +21,8 @@ export function PlayButton(): ReactElement {
   const hostLabel = isPlaying ? 'Playing with the host' : 'Stopped with the host';
   const appLabel = isPlaying ? 'Stop' : 'Play';
   const showsStopSymbol = isHostControlled ? !isPlaying : isPlaying;
-  const symbolColor = isPlaying || isHostControlled ? colors.text : colors.primary;
+  const stoppedColor = isHostControlled ? colors.text : colors.tint;
+  const symbolColor = isPlaying ? ROLL_COLORS.brightLabel : stoppedColor;
   const stoppedFill = isHostControlled ? colors.inset : colors.control;
   const symbolSize = isHostControlled ? 16 : 22;
   return (
@@ -49,7 +50,7 @@ export function PlayButton(): ReactElement {
         />
       </Svg>
       {isHostControlled && (
-        <AppText font="semibold" isFixedSize style={toolStyles.title}>
+        <AppText font="semibold" isFixedSize style={[toolStyles.title, { color: symbolColor }]}>
           Host
         </AppText>
       )}

@@ -3,6 +3,7 @@ import { type ReactElement, useRef } from 'react';
 import { ToolButton } from '@/components/editor/ToolButton';
 import { clampTempo, formatTempo, TEMPO_INCREMENT } from '@/domain/tempo';
 import { useEditorStore, useStores, useTransportStore } from '@/hooks/useStores';
+import { useTapTempo } from '@/hooks/useTapTempo';
 import { playSelectionHaptic } from '@/services/haptics';
 
 import { ValueField } from './ValueField';
@@ -44,15 +45,13 @@ export function BpmField({ onHold }: { readonly onHold: () => void }): ReactElem
 }
 
 export function TapButton(): ReactElement {
-  const tapTempo = useTransportStore((state) => state.tapTempo);
   return (
     <ToolButton
       title="Tap"
       label="Tap tempo"
       icon="activity"
       disabled={useIsTempoReadOnly()}
-      onPressIn={playSelectionHaptic}
-      onPress={() => tapTempo(performance.now())}
+      {...useTapTempo()}
     />
   );
 }

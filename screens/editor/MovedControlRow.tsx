@@ -5,6 +5,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useSheets } from '@/hooks/useSheets';
 import { useEditorStore, useSettingsStore, useStores, useTransportStore } from '@/hooks/useStores';
+import { useTapTempo } from '@/hooks/useTapTempo';
 
 import { RandomSheet } from './RandomSheet';
 
@@ -17,7 +18,7 @@ export function MovedControlRow({ name }: { readonly name: MovableControl }): Re
   const { settings, updateSettings } = useSettingsStore((state) => state);
   const bpm = useTransportStore((state) => state.bpm);
   const isHostControlled = useTransportStore((state) => state.clockSource === 'host');
-  const tapTempo = useTransportStore((state) => state.tapTempo);
+  const tapHandlers = useTapTempo();
 
   const getEditProps = (edit: () => void): { disabled: boolean; onPress: () => void } => ({
     disabled: isLocked,
@@ -57,7 +58,7 @@ export function MovedControlRow({ name }: { readonly name: MovableControl }): Re
           label="Tap tempo"
           value={isHostControlled ? 'Set by the host' : `${bpm} BPM`}
           disabled={isLocked || isHostControlled}
-          onPress={() => tapTempo(performance.now())}
+          {...tapHandlers}
         />
       );
     case 'monitor':

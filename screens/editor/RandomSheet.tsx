@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PatternPreview } from '@/components/editor/PatternPreview';
 import { RootNotePicker } from '@/components/editor/RootNotePicker';
 import { ScaleChips } from '@/components/editor/ScaleChips';
+import { PlayButton } from '@/components/transport/PlayButton';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -11,6 +12,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SliderRow } from '@/components/ui/SliderRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { SPACING } from '@/constants/layout';
+import { useSheetShortcuts } from '@/hooks/useKeyboardShortcuts';
 import { useRootSize } from '@/hooks/useRootSize';
 import { useEditorStore, useStores } from '@/hooks/useStores';
 
@@ -25,10 +27,12 @@ function createSeed(): number {
 }
 
 export function RandomSheet(): ReactElement {
-  const { isWide, isShort } = useRootSize();
+  const { width, isWide, isShort } = useRootSize();
+  const isNarrow = width < 360;
   const params = useEditorStore((state) => state.randomParams);
   const canUndo = useEditorStore((state) => state.history.undoEntries.length > 0);
   const { updateRandomParams, generatePattern, undo } = useStores().editorStore.getState();
+  useSheetShortcuts();
   const columnStyle = [styles.column, isWide && styles.wideColumn];
 
   return (
@@ -37,7 +41,15 @@ export function RandomSheet(): ReactElement {
       size="large"
       footer={
         <>
-          <Button title="Undo" icon="rotate-ccw" disabled={!canUndo} onPress={undo} />
+          <View style={styles.play}>
+            <PlayButton />
+          </View>
+          <Button
+            title="Undo"
+            icon={isNarrow ? undefined : 'rotate-ccw'}
+            disabled={!canUndo}
+            onPress={undo}
+          />
           <Button
             title="Generate"
             icon="shuffle"
@@ -94,5 +106,6 @@ const styles = StyleSheet.create({
   wideColumns: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.lg },
   column: { gap: 6 },
   wideColumn: { flex: 1 },
+  play: { width: 52 },
   generate: { flex: 1 },
 });

@@ -9,11 +9,12 @@ import { FONTS } from '@/constants/typography';
 import { MAX_TEMPO, MIN_TEMPO, parseTempo, TEMPO_INCREMENT } from '@/domain/tempo';
 import { useSheets } from '@/hooks/useSheets';
 import { useStores } from '@/hooks/useStores';
+import { useTapTempo } from '@/hooks/useTapTempo';
 
 export function TempoSheet(): ReactElement {
   const { closeSheet } = useSheets();
   const { transportStore } = useStores();
-  const { setBpm, tapTempo } = transportStore.getState();
+  const { setBpm } = transportStore.getState();
   const getBpm = (): number => transportStore.getState().bpm;
   const [text, setText] = useState(() => String(getBpm()));
   const [error, setError] = useState<string | null>(null);
@@ -28,10 +29,7 @@ export function TempoSheet(): ReactElement {
     changeText(String(getBpm()));
   }
 
-  function handleTap(): void {
-    tapTempo(performance.now());
-    changeText(String(getBpm()));
-  }
+  const tapHandlers = useTapTempo(() => changeText(String(getBpm())));
 
   function submit(): void {
     const bpm = parseTempo(text);
@@ -51,7 +49,7 @@ export function TempoSheet(): ReactElement {
         <View style={styles.buttons}>
           <Button title="−5" label="5 BPM slower" onPress={() => adjustTempo(-TEMPO_INCREMENT)} />
           <Button title="+5" label="5 BPM faster" onPress={() => adjustTempo(TEMPO_INCREMENT)} />
-          <Button title="Tap" label="Tap tempo" onPress={handleTap} />
+          <Button title="Tap" label="Tap tempo" {...tapHandlers} />
           <Button
             title="Set"
             label="Set tempo"

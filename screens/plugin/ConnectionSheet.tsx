@@ -11,7 +11,7 @@ export function ConnectionSheet(): ReactElement {
   const { title, message } = useDeviceStore(useShallow(describeConnection));
   return (
     <Sheet title={title}>
-      <AppText aria-live="polite">{message}</AppText>
+      <AppText>{message}</AppText>
       <AppText variant="label" color="textSecondary">
         The plugin uses this connection only to send and read patterns. To play the TD-3, route
         Citric’s MIDI output to it in the host.

@@ -93,6 +93,14 @@ test('shortcuts are off while a text field is open, and on again afterwards', as
   expect(getStepTexts(2)).toEqual(['E 2', 'C 2']);
 });
 
+test('in the Random sheet Space plays, and note keys do nothing', async () => {
+  const services = await renderApp();
+  await press('Random');
+  await typeKeys(services, 'Space', 'KeyE');
+  expect(services.hostTransport.getSnapshot().isPlaying).toBe(true);
+  expect(getStepTexts(1)).toEqual(['C 2']);
+});
+
 test('shortcuts are off on another tab', async () => {
   const services = await renderApp();
   await openTab('Settings');
