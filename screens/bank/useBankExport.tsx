@@ -19,14 +19,27 @@ type ExportBank = (request: ExportRequest, bank: Bank, source: ExportSource) => 
 /** Returns a function that exports `bank` or the device, and offers `bank` if the read fails. */
 export function useBankExport(): ExportBank {
   const { fileExchange } = useServices();
-  const { deviceStore, settingsStore, toastStore } = useStores();
+  const { deviceStore, settingsStore, toastStore, transportStore } = useStores();
   const { showSheet } = useSheets();
   const runExclusively = useExclusiveTask();
+
+  /** The plugin shows and plays only the host's tempo, so its files have that tempo too. */
+  function applyHostTempo(content: NamedContent): NamedContent {
+    const { clockSource, bpm } = transportStore.getState();
+    if (clockSource !== 'host') return content;
+    return {
+      ...content,
+      patterns: content.patterns.map((pattern) => ({ ...pattern, tempo: bpm })),
+    };
+  }
 
   async function shareContent(request: ExportRequest, content: NamedContent): Promise<void> {
     const { midiChannel, unaccentedVelocity } = settingsStore.getState().settings;
     try {
-      const file = createExportedFile(request, content, { midiChannel, unaccentedVelocity });
+      const file = createExportedFile(request, applyHostTempo(content), {
+        midiChannel,
+        unaccentedVelocity,
+      });
       await fileExchange.shareFile(file);
     } catch {
       toastStore.getState().showToast({

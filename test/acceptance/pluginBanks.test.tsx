@@ -1,4 +1,5 @@
 import { act, fireEvent } from '@testing-library/react-native';
+import { parseMidi } from 'midi-file';
 
 import type { FakeHost } from '@/dev/host/FakeHost';
 import { createClearedBankContent } from '@/domain/bank';
@@ -129,6 +130,16 @@ test('Export pattern as .mid shares a MIDI file', async () => {
   const [{ name, bytes }] = appServices.fileExchange.sharedFiles;
   expect(name).toMatch(/\.mid$/);
   expect(String.fromCharCode(...bytes.slice(0, 4))).toBe('MThd');
+});
+
+test("an exported .mid has the host's tempo", async () => {
+  const { appServices, host } = await renderHost();
+  act(() => host.controlTransport((transport) => transport.setTempo(200)));
+
+  await pressInInstance('Menu', 'Export pattern as .mid');
+
+  const [track] = parseMidi(appServices.fileExchange.sharedFiles[0].bytes).tracks;
+  expect(track.find(({ type }) => type === 'setTempo').microsecondsPerBeat).toBe(300_000);
 });
 
 describe('Send pattern', () => {

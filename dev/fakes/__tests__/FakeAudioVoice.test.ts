@@ -1,6 +1,6 @@
 import { compilePattern } from '@/domain/compilePattern';
 import type { ClockSource } from '@/services/HostTransport';
-import { parsePattern } from '@/test/engine/support/parsePattern';
+import { parsePattern } from '@/test/support/parsePattern';
 
 import { FakeAudioVoice, MAX_LOG_LENGTH } from '../FakeAudioVoice';
 import { FakeHostTransport } from '../FakeHostTransport';
