@@ -1,6 +1,6 @@
 import { nanoid } from 'nanoid/non-secure';
 
-import { createClearedPattern, PATTERN_COUNT, type Pattern } from './pattern';
+import { createClearedPattern, isUnusedPattern, PATTERN_COUNT, type Pattern } from './pattern';
 
 export const MAX_BANK_NAME_LENGTH = 40;
 
@@ -43,6 +43,14 @@ export function createClearedBankContent(): BankContent {
     firmwareVersion: DEFAULT_FIRMWARE_VERSION,
     patterns: Array.from({ length: PATTERN_COUNT }, (_, index) => createClearedPattern(index)),
   };
+}
+
+/** Returns the index of the first pattern that holds a line, or 0 if none does. */
+export function findFirstUsedIndex({ patterns }: BankContent): number {
+  return Math.max(
+    patterns.findIndex((pattern) => !isUnusedPattern(pattern)),
+    0,
+  );
 }
 
 /** Returns a bank with a new id. `name` is truncated to the length limit. */

@@ -111,6 +111,11 @@ export function isClearedPattern(pattern: Pattern): boolean {
   return pattern.notes.every((step) => areStepsEqual(step, CLEARED_STEP));
 }
 
+/** True if the slot holds no line: Clear's row of C notes, or the device's own empty slot. */
+export function isUnusedPattern(pattern: Pattern): boolean {
+  return isClearedPattern(pattern) || !pattern.notes.some(isNoteStep);
+}
+
 /** True if no played step starts a note. */
 export function isSilentPattern(pattern: Pattern): boolean {
   return !pattern.notes.slice(0, pattern.steps).some(isNoteStep);

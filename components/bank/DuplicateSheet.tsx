@@ -5,11 +5,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Bank } from '@/domain/bank';
-import { formatPatternAddress } from '@/domain/pattern';
+import { formatPatternAddress, isUnusedPattern } from '@/domain/pattern';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useSheets } from '@/hooks/useSheets';
 
-import { isUnusedPattern } from './describePattern';
 import { PatternGrid } from './PatternGrid';
 
 /** The grid's width until it is measured. It fits the narrowest phone. */

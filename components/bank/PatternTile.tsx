@@ -5,9 +5,14 @@ import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { DARK_COLORS, ROLL_COLORS } from '@/constants/colors';
 import { RADIUS } from '@/constants/layout';
-import { formatPatternAddress, getPatternIndex, type Pattern } from '@/domain/pattern';
+import {
+  formatPatternAddress,
+  getPatternIndex,
+  isUnusedPattern,
+  type Pattern,
+} from '@/domain/pattern';
 
-import { describePattern, getPatternBadge, isUnusedPattern } from './describePattern';
+import { describePattern, getPatternBadge } from './describePattern';
 import { DifferenceDot } from './DifferenceDot';
 import { MiniRoll } from './MiniRoll';
 

@@ -10,11 +10,6 @@ function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-/** True if the slot holds nothing that the user made. */
-export function isUnusedPattern(pattern: Pattern): boolean {
-  return isClearedPattern(pattern) || !pattern.notes.some(isNoteStep);
-}
-
 /** Returns for example "9 notes, 12 triplet steps". */
 export function describePattern(pattern: Pattern): string {
   const stepsText = formatCount(pattern.steps, pattern.triplet ? 'triplet step' : 'step');

@@ -7,8 +7,7 @@ import {
   getPatternAddress,
   getPatternIndex,
   GROUP_NAMES,
-  isClearedPattern,
-  isSilentPattern,
+  isUnusedPattern,
   type PatternAddress,
   SECTIONS,
   SLOTS_PER_SECTION,
@@ -48,7 +47,7 @@ function selectUsedSlots({ bank, patternIndex }: EditorState): boolean[] {
   const firstIndex = patternIndex - (patternIndex % SLOTS_PER_SECTION);
   return bank.patterns
     .slice(firstIndex, firstIndex + SLOTS_PER_SECTION)
-    .map((pattern) => !isClearedPattern(pattern) && !isSilentPattern(pattern));
+    .map((pattern) => !isUnusedPattern(pattern));
 }
 
 export function GroupSelector(): ReactElement {

@@ -1,5 +1,5 @@
-import type { Bank } from '@/domain/bank';
-import { PATTERN_COUNT } from '@/domain/pattern';
+import { type Bank, findFirstUsedIndex } from '@/domain/bank';
+import { formatPatternAddress, PATTERN_COUNT } from '@/domain/pattern';
 import { InvalidBankFileError } from '@/formats/InvalidBankFileError';
 import { useServices, useStores } from '@/hooks/useStores';
 import { formatPatternCount } from '@/services/device/describeFailure';
@@ -49,7 +49,11 @@ export function useBankImport(): () => void {
     if (bank === null) return;
 
     const { patternCount } = importedBank;
-    const remainderText = patternCount < PATTERN_COUNT ? ' The other slots are cleared.' : '';
+    const firstAddress = formatPatternAddress(findFirstUsedIndex(bank));
+    const remainderText =
+      patternCount < PATTERN_COUNT
+        ? ` The other slots are cleared. It starts at ${firstAddress}.`
+        : '';
     toastStore.getState().showToast({
       tone: 'success',
       message: `Imported “${bank.name}”`,
