@@ -2,7 +2,7 @@ import { nanoid } from 'nanoid/non-secure';
 
 import { createClearedPattern, isUnusedPattern, PATTERN_COUNT, type Pattern } from './pattern';
 
-export const MAX_BANK_NAME_LENGTH = 40;
+const MAX_BANK_NAME_LENGTH = 40;
 
 /** The header of a SynthTribe file, used when neither a file nor a device supplies one. */
 export const DEFAULT_PRODUCT_NAME = 'TD-3';

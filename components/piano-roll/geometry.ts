@@ -4,7 +4,7 @@ import type { StepFlag } from '@/domain/edits';
 import { MAX_STEP_COUNT } from '@/domain/pattern';
 import { isSharp, MAX_OCTAVE, OCTAVES, UPPER_C_PITCH } from '@/domain/pitch';
 
-export const ROW_COUNT = UPPER_C_PITCH + 1;
+const ROW_COUNT = UPPER_C_PITCH + 1;
 export const ROWS = Array.from({ length: ROW_COUNT }, (_, row) => row);
 export const STEP_INDEXES = Array.from({ length: MAX_STEP_COUNT }, (_, index) => index);
 

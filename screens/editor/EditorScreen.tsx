@@ -21,8 +21,6 @@ import { RandomSheet } from './RandomSheet';
 import { StepsSheet } from './StepsSheet';
 import { TempoSheet } from './TempoSheet';
 
-export type { EditorMenuItem };
-
 interface EditorScreenProps {
   /** False while another tab is shown: hardware keys are then ignored. */
   readonly isFocused?: boolean;

@@ -27,10 +27,6 @@ const REFUSAL_TOASTS: Record<EditRefusal, Toast> = {
   noNoteOnStep: { tone: 'info', message: 'This step has no note', detail: 'Enter a note first.' },
 };
 
-export function showRefusal(toastStore: ToastStore, refusal: EditRefusal): void {
-  toastStore.getState().showToast({ ...REFUSAL_TOASTS[refusal] });
-}
-
 /** The only writers of the working bank's patterns. Each call is one store update. */
 export interface EditCommitter {
   /** Records an undo entry, or shows the refusal. Returns false if refused or locked. */
@@ -76,7 +72,8 @@ export function createEditCommitter(
       const { bank, history, isLocked } = getState();
       if (isLocked) return false;
       if (typeof result === 'string') {
-        showRefusal(toastStore, result);
+        // A new object, so that a repeated refusal restarts the toast's timer.
+        toastStore.getState().showToast({ ...REFUSAL_TOASTS[result] });
         return false;
       }
       const before = bank.patterns[getPatternIndex(result)];
