@@ -4,6 +4,7 @@ import { encodePatternBlock } from '@/formats/patternBlock';
 
 import { commitSafetyBackup, readAllBlocks } from './backup';
 import type { DeviceSession } from './DeviceSession';
+import type { InterruptedSend } from './interruptedSend';
 import type { Transfer } from './Transfer';
 import { getRequiredWrites, writeBlocksSafely, type BlockWrite } from './writeBlocks';
 
@@ -42,20 +43,26 @@ export function omitClearedPatterns(plan: BankSendPlan): BankSendPlan {
   };
 }
 
-/** Commits the safety backup and the send record, then writes. Returns the backup. */
-export async function executeBankSend(transfer: Transfer, plan: BankSendPlan): Promise<Bank> {
+/**
+ * Commits the safety backup and the send record, then writes. Returns the backup.
+ * `onRecordChange` is called once the record is committed, and with null once it is removed.
+ */
+export async function executeBankSend(
+  transfer: Transfer,
+  plan: BankSendPlan,
+  onRecordChange: (send: InterruptedSend | null) => void,
+): Promise<Bank> {
+  const { bankName, originalBlocks } = plan;
   const { bankRepository } = transfer.storage;
-  const backup = await commitSafetyBackup(transfer, plan.originalBlocks);
-  const targetBlocks = [...plan.originalBlocks];
+  const backup = await commitSafetyBackup(transfer, originalBlocks);
+  const targetBlocks = [...originalBlocks];
   for (const { patternIndex, block } of plan.writes) targetBlocks[patternIndex] = block;
 
-  await writeBlocksSafely(transfer, plan.writes, () =>
-    bankRepository.saveSendRecord({
-      backupBankId: backup.id,
-      bankName: plan.bankName,
-      targetBlocks,
-    }),
-  );
+  await writeBlocksSafely(transfer, plan.writes, async () => {
+    await bankRepository.saveSendRecord({ backupBankId: backup.id, bankName, targetBlocks });
+    onRecordChange({ bankName, backupName: backup.name, originalBlocks, targetBlocks });
+  });
   await bankRepository.saveSendRecord(null);
+  onRecordChange(null);
   return backup;
 }

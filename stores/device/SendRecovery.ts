@@ -20,6 +20,12 @@ export class SendRecovery {
     private readonly runner: TransferRunner,
   ) {}
 
+  publishOffer(send: InterruptedSend | null, canRecover = true): void {
+    this.context.setData({
+      interruptedSend: send && { bankName: send.bankName, backupName: send.backupName, canRecover },
+    });
+  }
+
   /** Publishes the stored send record. If storage fails, the next connection loads it again. */
   async refreshOffer(): Promise<void> {
     await loadInterruptedSend(this.context.storage.bankRepository).then(
@@ -102,11 +108,5 @@ export class SendRecovery {
     }
     this.publishOffer(null);
     return send;
-  }
-
-  private publishOffer(send: InterruptedSend | null, canRecover = true): void {
-    this.context.setData({
-      interruptedSend: send && { bankName: send.bankName, backupName: send.backupName, canRecover },
-    });
   }
 }

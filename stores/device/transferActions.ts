@@ -76,13 +76,8 @@ export function createTransferActions(
       kind: 'sendBank',
       session: plan.session,
       task: async (transfer) => {
-        try {
-          const backup = await executeBankSend(transfer, plan);
-          return { backup, laterBackup: transfer.safetyBackup };
-        } finally {
-          if (transfer.writeLog.hasStarted) await recovery.refreshOffer();
-          else await recovery.removeStaleOffer();
-        }
+        const backup = await executeBankSend(transfer, plan, (send) => recovery.publishOffer(send));
+        return { backup, laterBackup: transfer.safetyBackup };
       },
       onSuccess: ({ backup, laterBackup }) => {
         // A slot that changed after the plan's read is in a second backup only.

@@ -162,6 +162,17 @@ test('a confirmation for one unit writes nothing to the unit that replaced it', 
   expect(getToast()?.message).toBe('Device did not answer. Nothing was changed.');
 });
 
+test('offers Resume and Restore although storage cannot be read after the failure', async () => {
+  const { td3, bankRepository, getDevice, sendBank } = await createHarness();
+  runAtWrite(td3, 10, () => {
+    td3.injectFault('refusal');
+    bankRepository.injectFailure('getSendRecord');
+  });
+  await sendBank(TARGET);
+
+  expect(getDevice().interruptedSend).toMatchObject({ bankName: 'Live set', canRecover: true });
+});
+
 describe('after the device goes silent at the tenth write', () => {
   async function createInterruptedHarness() {
     const harness = await createHarness();

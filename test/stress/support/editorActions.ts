@@ -57,6 +57,11 @@ function changeSetting({ random, stores }: Simulation) {
   stores.settingsStore.getState().updateSettings(changes);
 }
 
+/** Returns nothing: awaiting autosave's Retry would deadlock while storage is suspended. */
+function pressToastAction({ stores }: Simulation) {
+  stores.toastStore.getState().toast?.action?.onPress();
+}
+
 export const EDITOR_ACTIONS: ActionTable<Simulation> = {
   typeKey: [60, typeKey],
   holdKey: [6, holdKey],
@@ -105,5 +110,5 @@ export const EDITOR_ACTIONS: ActionTable<Simulation> = {
   ],
   tapTempo: [6, ({ stores }) => stores.transportStore.getState().tapTempo(Date.now())],
   changeSetting: [8, changeSetting],
-  pressToastAction: [6, ({ stores }) => stores.toastStore.getState().toast?.action?.onPress()],
+  pressToastAction: [6, pressToastAction],
 };

@@ -35,9 +35,7 @@ export async function assertIdleInvariants(simulation: Simulation) {
 
   const { id, name, source, patterns } = editor.bank;
   expect(await services.bankRepository.getBank(id)).toMatchObject({ name, source, patterns });
-  expect(device.interruptedSend !== null).toBe(
-    (await services.bankRepository.getSendRecord()) !== null,
-  );
+  if (await services.bankRepository.getSendRecord()) expect(device.interruptedSend).not.toBeNull();
   await simulation.storageModel.assertStoredBanks();
 }
 
