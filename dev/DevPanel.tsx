@@ -1,12 +1,11 @@
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { initialWindowMetrics } from 'react-native-safe-area-context';
-
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Touchable } from '@/components/ui/Touchable';
 import { DARK_COLORS } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import type { DevControls } from './devControls';
 

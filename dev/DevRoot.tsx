@@ -1,7 +1,6 @@
+import { App } from '@/App';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-
-import { App } from '@/App';
 
 import type { DevControls } from './devControls';
 import { DevPanel } from './DevPanel';

@@ -1,7 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import type { Services } from '@/services/Services';
 import { createSqliteBankRepository } from '@/services/storage/openBankDatabase';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createPreviewFileExchange } from './fakes/createPreviewFileExchange';
 import { FakeAudioVoice } from './fakes/FakeAudioVoice';

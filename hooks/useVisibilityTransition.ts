@@ -1,5 +1,7 @@
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Animated, Easing } from 'react-native';
+import { use, useEffect, useState } from 'react';
+import { Animated, Easing } from 'react-native';
+
+import { ReducedMotionContext } from '@/contexts/ReducedMotionContext';
 
 const ENTER_DURATION_MS = 240;
 const EXIT_DURATION_MS = 160;
@@ -15,7 +17,7 @@ export interface Transition {
 export function useVisibilityTransition(isVisible: boolean): Transition {
   const [progress] = useState(() => new Animated.Value(0));
   const [isMounted, setIsMounted] = useState(isVisible);
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = use(ReducedMotionContext);
   if (isVisible && !isMounted) setIsMounted(true);
 
   useEffect(() => {
@@ -34,17 +36,4 @@ export function useVisibilityTransition(isVisible: boolean): Transition {
   }, [isVisible, isMounted, isMotionReduced, progress]);
 
   return { progress, isMounted };
-}
-
-function useReducedMotion(): boolean {
-  const [isMotionReduced, setIsMotionReduced] = useState(false);
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
-    const subscription = AccessibilityInfo.addEventListener(
-      'reduceMotionChanged',
-      setIsMotionReduced,
-    );
-    return () => subscription.remove();
-  }, []);
-  return isMotionReduced;
 }

@@ -8,12 +8,14 @@ import { SheetHost } from '@/components/ui/SheetHost';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { DARK_COLORS } from '@/constants/colors';
 import { FontScalingContext } from '@/contexts/FontScalingContext';
+import { ReducedMotionContext } from '@/contexts/ReducedMotionContext';
 import { RootContext } from '@/contexts/RootContext';
 import { RootSizeContext } from '@/contexts/RootSizeContext';
 import { DARK_THEME, LIGHT_THEME, ThemeContext } from '@/contexts/ThemeContext';
 import { useAppFonts } from '@/hooks/useAppFonts';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useStartup } from '@/hooks/useStartup';
+import { useSystemReducedMotion } from '@/hooks/useSystemReducedMotion';
 import type { Services } from '@/services/Services';
 import type { Stores } from '@/stores/createStores';
 
@@ -80,15 +82,18 @@ interface StoreProvidersProps {
 function StoreProviders({ services, stores, children }: StoreProvidersProps): ReactElement {
   const root = useMemo(() => ({ services, stores }), [services, stores]);
   const themeMode = useStore(stores.settingsStore, (state) => state.settings.themeMode);
+  const isMotionReduced = useSystemReducedMotion();
   const systemScheme = useColorScheme();
   const isLight = (themeMode === 'system' ? systemScheme : themeMode) === 'light';
   return (
     <RootContext value={root}>
       <ThemeContext value={isLight ? LIGHT_THEME : DARK_THEME}>
-        <RenderErrorBoundary>
-          <SheetHost>{children}</SheetHost>
-          <ToastHost />
-        </RenderErrorBoundary>
+        <ReducedMotionContext value={isMotionReduced}>
+          <RenderErrorBoundary>
+            <SheetHost>{children}</SheetHost>
+            <ToastHost />
+          </RenderErrorBoundary>
+        </ReducedMotionContext>
       </ThemeContext>
     </RootContext>
   );

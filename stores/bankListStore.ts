@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import {
   createBank,
+  findFirstUsedIndex,
   validateBankName,
   type Bank,
   type BankContent,
@@ -32,6 +33,9 @@ export interface BankListState {
   refreshBanks(): Promise<boolean>;
   loadMoreBanks(): Promise<boolean>;
   viewBank(bankId: string | null): Promise<boolean>;
+  /** Shows a bank that `addBank` returned, without reading it back. */
+  viewAddedBank(bank: Bank): void;
+  /** Without `patternIndex`, another bank opens on its first line. */
   openBank(bankId: string, patternIndex?: number): Promise<boolean>;
   /** Saves an empty bank under the next free "Bank N" and opens it. */
   createEmptyBank(): Promise<boolean>;
@@ -162,6 +166,8 @@ export function createBankListStore({
           set({ viewedBank });
         }),
 
+      viewAddedBank: (viewedBank) => set({ viewedBank }),
+
       openBank: (bankId, patternIndex) =>
         runAction('Could not open the bank', async () => {
           if (isWorkingBank(bankId)) {
@@ -171,7 +177,7 @@ export function createBankListStore({
           }
           const bank = await readBank(bankId);
           assertUnlocked();
-          switchWorkingBank(bank, patternIndex ?? 0);
+          switchWorkingBank(bank, patternIndex ?? findFirstUsedIndex(bank));
         }),
 
       createEmptyBank: () =>

@@ -38,9 +38,7 @@ export function ConnectSheet({ actionTitle, onAction }: ConnectSheetProps): Reac
         />
       }
     >
-      <AppText color="textSecondary" aria-live="polite">
-        {isConnected ? message : `${title}. ${message}`}
-      </AppText>
+      <AppText color="textSecondary">{isConnected ? message : `${title}. ${message}`}</AppText>
       <ConnectionHelp />
     </Sheet>
   );

@@ -24,13 +24,14 @@ export function SendBankSheet({ plan }: { readonly plan: BankSendPlan }): ReactE
       title={`Send “${plan.bankName}”?`}
       message={`${changedCount} of ${PATTERN_COUNT} patterns on the device will change. Its current patterns are saved on this phone first.`}
       confirmTitle={`Send ${formatPatternCount(changedCount)}`}
+      isDestructive={otherCount === 0}
       onConfirm={() => void sendBank(plan)}
     >
       {clearedCount > 0 && (
         <Notice
           tone="warning"
           title={`${formatPatternCount(clearedCount)} will be cleared`}
-          message="In this bank, the outlined slots hold only a row of C notes."
+          message="In this bank, the outlined slots are empty or hold only a row of C notes."
         >
           {otherCount > 0 && (
             <Button

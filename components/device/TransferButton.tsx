@@ -17,7 +17,7 @@ interface TransferButtonProps {
   readonly icon: IconName;
   readonly title: string;
   readonly subtitle: string;
-  readonly shortSubtitle: string;
+  readonly shortSubtitle?: string;
   readonly onPress: () => void;
 }
 
@@ -26,7 +26,7 @@ export function TransferButton({
   icon,
   title,
   subtitle,
-  shortSubtitle,
+  shortSubtitle = subtitle,
   onPress,
 }: TransferButtonProps): ReactElement {
   const { colors } = useTheme();
@@ -56,7 +56,7 @@ export function TransferButton({
       >
         {title}
       </AppText>
-      <AppText variant="caption" color="textSecondary" isFixedSize numberOfLines={2}>
+      <AppText variant="caption" color="textSecondary" isFixedSize>
         {isCompact ? shortSubtitle : subtitle}
       </AppText>
     </Touchable>

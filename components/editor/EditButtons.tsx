@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useEditorStore, useSettingsStore } from '@/hooks/useStores';
+import { useDeviceStore, useEditorStore, useSettingsStore } from '@/hooks/useStores';
 import { playSelectionHaptic } from '@/services/haptics';
 
 import { ToolButton, type ToolButtonProps } from './ToolButton';
@@ -38,6 +38,24 @@ export function TieButton(): ReactElement {
 export function ClearButton(): ReactElement {
   const clearPattern = useEditorStore((state) => state.clearPattern);
   return <EditButton title="Clear" icon="trash-2" onPress={clearPattern} />;
+}
+
+/** Reads "Live" while live send writes every edit to the device. */
+export function SendButton({ onPress }: { readonly onPress: () => void }): ReactElement {
+  const isLive = useDeviceStore((state) => state.isLiveSendEnabled);
+  return (
+    <EditButton
+      testID="send-pattern-button"
+      title={isLive ? 'Live' : 'Send'}
+      label="Send pattern"
+      accessibilityHint={
+        isLive ? 'Live send is on: every edit is written to the device' : undefined
+      }
+      icon={isLive ? 'radio' : 'upload'}
+      isPrimary
+      onPress={onPress}
+    />
+  );
 }
 
 export function AdvanceSwitch(): ReactElement {

@@ -14,6 +14,7 @@ import {
   MonitorSwitch,
   RedoButton,
   RestButton,
+  SendButton,
   TieButton,
   UndoButton,
 } from './EditButtons';
@@ -87,16 +88,7 @@ export function EditorControl({ name, handlers }: EditorControlProps): ReactElem
     case 'advance':
       return <AdvanceSwitch />;
     case 'send':
-      return (
-        <EditButton
-          testID="send-pattern-button"
-          title="Send"
-          label="Send pattern"
-          icon="upload"
-          isPrimary
-          onPress={handlers.sendPattern}
-        />
-      );
+      return <SendButton onPress={handlers.sendPattern} />;
     case 'spacer':
       return null;
   }

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
+import { patternArbitrary } from '@/test/support/arbitraries';
+import { parsePattern } from '@/test/support/parsePattern';
+
 import { compilePattern, getDeviceVelocity } from '../compilePattern';
 import { packStepTable } from '../packStepTable';
 import { CLEARED_STEP, isNoteStep, type Pattern } from '../pattern';
-
-import { parsePattern } from '@/test/support/parsePattern';
-import { patternArbitrary } from '@/test/support/arbitraries';
 
 const compile = (pattern: Pattern) => compilePattern(pattern, { unaccentedVelocity: 100 });
 

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 import { parseMidi } from 'midi-file';
 
-import { encodeMidiFile } from '../midiFile';
-
 import { getNoteSpans, readMidiFileNotes } from '@/test/engine/support/notes';
-import { parsePattern } from '@/test/support/parsePattern';
 import { patternArbitrary } from '@/test/support/arbitraries';
+import { parsePattern } from '@/test/support/parsePattern';
+
+import { encodeMidiFile } from '../midiFile';
 
 test('writes format 0 at 96 PPQ with the pattern’s tempo', () => {
   const { header, tracks } = parseMidi(encodeMidiFile(parsePattern('36', { tempo: 133 })));

@@ -59,8 +59,7 @@ export function useBankImport(): () => void {
       message: `Imported “${bank.name}”`,
       detail: `A new bank with ${formatPatternCount(patternCount)}.${remainderText}`,
     });
-    // `viewBank` would read the bank back from storage before the first frame.
-    bankListStore.setState({ viewedBank: bank });
+    bankListStore.getState().viewAddedBank(bank);
   }
 
   return () => void runExclusively(importBank);

@@ -22,6 +22,7 @@ export function DeviceControls(): ReactElement {
   const { deviceStore, editorStore } = useStores();
   const { showSheet } = useSheets();
   const address = useEditorStore((state) => formatPatternAddress(state.patternIndex));
+  const bankName = useEditorStore((state) => state.bank.name);
   const sendPattern = useSendPattern();
   const sendBank = useSendBank();
 
@@ -60,8 +61,7 @@ export function DeviceControls(): ReactElement {
         <TransferButton
           icon="layers"
           title="Send bank"
-          subtitle={`All ${PATTERN_COUNT} patterns`}
-          shortSubtitle={`All ${PATTERN_COUNT}`}
+          subtitle={bankName}
           onPress={() => sendBank(editorStore.getState().bank)}
         />
       </View>

@@ -13,9 +13,9 @@ const SAVING_STEP = {
   totalCount: PATTERN_COUNT,
 } as const;
 
-/** Returns for example "Backup 10 Jan". */
+/** Returns for example "Backup 10 Jan 21:40". The time tells one day's backups apart. */
 export function createDatedBankName(prefix: string): string {
-  return `${prefix} ${format(new Date(), 'd MMM')}`;
+  return `${prefix} ${format(new Date(), 'd MMM HH:mm')}`;
 }
 
 export async function readAllBlocks(transfer: Transfer): Promise<Uint8Array[]> {

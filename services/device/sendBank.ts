@@ -1,5 +1,5 @@
 import type { Bank } from '@/domain/bank';
-import { isClearedPattern } from '@/domain/pattern';
+import { isUnusedPattern } from '@/domain/pattern';
 import { encodePatternBlock } from '@/formats/patternBlock';
 
 import { commitSafetyBackup, readAllBlocks } from './backup';
@@ -15,7 +15,7 @@ export interface BankSendPlan {
   readonly bankName: string;
   readonly originalBlocks: readonly Uint8Array[];
   readonly writes: readonly BlockWrite[];
-  /** The pattern indexes in `writes` whose new pattern is a cleared one. */
+  /** The pattern indexes in `writes` whose new pattern holds no line. */
   readonly clearedIndexes: readonly number[];
 }
 
@@ -30,7 +30,7 @@ export async function planBankSend(transfer: Transfer, bank: Bank): Promise<Bank
     writes,
     clearedIndexes: writes
       .map(({ patternIndex }) => patternIndex)
-      .filter((patternIndex) => isClearedPattern(bank.patterns[patternIndex])),
+      .filter((patternIndex) => isUnusedPattern(bank.patterns[patternIndex])),
   };
 }
 

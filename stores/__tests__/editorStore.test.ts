@@ -1,7 +1,7 @@
+import { FakeSettingsStorage } from '@/dev/fakes/FakeSettingsStorage';
 import { createBank, createClearedBankContent } from '@/domain/bank';
 import { MAX_UNDO_COUNT } from '@/domain/history';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
-import { FakeSettingsStorage } from '@/dev/fakes/FakeSettingsStorage';
 import { parsePattern } from '@/test/support/parsePattern';
 
 import { createEditorStore, selectPattern } from '../editorStore';

@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 
+import { parsePattern } from '@/test/support/parsePattern';
+
 import { EngineScript, SAMPLE_RATE, STEP_FRAMES } from './support/EngineScript';
 import { getNoteSpans, pairEngineNotes } from './support/notes';
-import { parsePattern } from '@/test/support/parsePattern';
 import { type HostOptions, simulateHost } from './support/simulateHost';
 
 /** Each step has its own note, and each slides, so that a lost note-off would show. */

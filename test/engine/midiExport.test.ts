@@ -1,8 +1,5 @@
 import * as fc from 'fast-check';
 
-import { EngineScript } from './support/EngineScript';
-import { pairEngineNotes, type PlayedNote, readMidiFileNotes } from './support/notes';
-
 import {
   getStepsPerBeat,
   PATTERN_COUNT,
@@ -19,6 +16,9 @@ import {
   readExpectedFile,
   readTd3File,
 } from '@/test/support/td3Files';
+
+import { EngineScript } from './support/EngineScript';
+import { pairEngineNotes, type PlayedNote, readMidiFileNotes } from './support/notes';
 
 const TICKS_PER_BEAT = 96;
 const FRAMES_PER_TICK = 250;

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
-import { EngineScript, startPattern, STEP_FRAMES } from './support/EngineScript';
-import { getNoteSpans, pairEngineNotes, pairNotes } from './support/notes';
-import { parsePattern } from '@/test/support/parsePattern';
-
 import { getDeviceVelocity } from '@/domain/compilePattern';
 import { patternArbitrary } from '@/test/support/arbitraries';
+import { parsePattern } from '@/test/support/parsePattern';
+
+import { EngineScript, startPattern, STEP_FRAMES } from './support/EngineScript';
+import { getNoteSpans, pairEngineNotes, pairNotes } from './support/notes';
 
 function stopAndPairNotes(script: EngineScript) {
   return pairEngineNotes(script.call('stopPlayback').render(64).run().events);

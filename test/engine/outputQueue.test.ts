@@ -1,9 +1,10 @@
 import { execFileSync } from 'node:child_process';
 
+import { parsePattern } from '@/test/support/parsePattern';
+
 import { compileProgram, getSanitizerFlags } from './support/compileProgram';
 import { type EngineScript, startPattern, STEP_FRAMES } from './support/EngineScript';
 import { getNoteSpans, pairNotes } from './support/notes';
-import { parsePattern } from '@/test/support/parsePattern';
 
 /** Returns `[noteNumber, startMs, endMs]` for each note that the port received. */
 function getPortSpans(script: EngineScript, expectedPortIndex = 0) {

@@ -1,6 +1,7 @@
+import { parsePattern } from '@/test/support/parsePattern';
+
 import { EngineScript, SAMPLE_RATE, startPattern, STEP_FRAMES } from './support/EngineScript';
 import { isNoteOn } from './support/notes';
-import { parsePattern } from '@/test/support/parsePattern';
 
 const CHROMATIC_LINE = '36 37 38 39 40 41 42 43 44 45 46 47 48 49 50 51';
 

@@ -1,5 +1,9 @@
 import * as fc from 'fast-check';
 
+import { MAX_NOTE_NUMBER, MIN_NOTE_NUMBER } from '@/domain/pitch';
+import { patternArbitrary } from '@/test/support/arbitraries';
+import { parsePattern } from '@/test/support/parsePattern';
+
 import {
   differentiate,
   measureBrightness,
@@ -10,10 +14,6 @@ import {
   trackPitch,
 } from './support/audioAnalysis';
 import { EngineScript, SAMPLE_RATE, startPattern } from './support/EngineScript';
-import { parsePattern } from '@/test/support/parsePattern';
-
-import { MAX_NOTE_NUMBER, MIN_NOTE_NUMBER } from '@/domain/pitch';
-import { patternArbitrary } from '@/test/support/arbitraries';
 
 function renderLine(notation: string, bufferSize = 512) {
   const script = startPattern(parsePattern(notation)).call('recordAudio');

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { parsePattern } from '@/test/support/parsePattern';
 
+import { defineState, VIEWPORTS } from './support/defineState';
 import { ACID_LINE, loadPatterns } from '../browser/support/loadPattern';
 import { tapButton } from '../browser/support/preview';
 import {
@@ -10,7 +11,6 @@ import {
   getCenter,
   type Point,
 } from '../browser/support/touchScreen';
-import { defineState, VIEWPORTS } from './support/defineState';
 
 async function loadSet(page: Page, pattern = ACID_LINE, bankName?: string) {
   const slots = [3, 1, 2, 5].map((slot) => ({ ...pattern, slot }));

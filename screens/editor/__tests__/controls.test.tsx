@@ -14,7 +14,7 @@ import {
   typeKey,
 } from '@/test/support/editorDriver';
 import { parsePattern } from '@/test/support/parsePattern';
-import { advanceTime, press, renderApp } from '@/test/support/renderApp';
+import { advanceTime, openTab, press, renderApp } from '@/test/support/renderApp';
 
 test('the selectors open another pattern', async () => {
   await renderEditor(parsePattern('40 43'));
@@ -103,6 +103,15 @@ test('one tap on Send puts the entered line into the device', async () => {
 
   const { notes } = decodePatternBlock(td3.getPatternBlock(0), 0);
   expect(notes.slice(0, 4).map((step) => step.pitch)).toEqual([4, 7, 12, 0]);
+});
+
+test('the Send button shows that live send is on', async () => {
+  const { midiPort } = await renderApp();
+  act(() => midiPort.attachDevice(new FakeTd3()));
+  await openTab('Device');
+  await press('Live send', 'switch');
+  await openTab('Editor');
+  expect(screen.getByTestId('send-pattern-button')).toHaveTextContent(/Live$/);
 });
 
 test('a transfer locks the roll, the keyboard and the edit controls', async () => {

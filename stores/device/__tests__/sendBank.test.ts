@@ -74,7 +74,7 @@ test('commits the backup and the send record before the first write', async () =
 
   const [backup] = await loadBackups(storage);
   const record = await storage.getSendRecord();
-  expect(backup.name).toMatch(/^Before send \d+ \w+$/);
+  expect(backup.name).toMatch(/^Before send \d+ \w+ \d\d:\d\d$/);
   expect(getBankBlocks(backup)).toEqual(getBankBlocks(ORIGINAL));
   expect(record?.backupBankId).toBe(backup.id);
   expect(record?.targetBlocks.map(formatBlock)).toEqual(getBankBlocks(TARGET));
@@ -135,7 +135,7 @@ test('names the second backup too, if a panel edit made one necessary', async ()
     return plan;
   });
 
-  expect(getToast()?.detail).toMatch(/“Mine”.*“Before send \d+ \w+”/);
+  expect(getToast()?.detail).toMatch(/“Mine”.*“Before send \d+ \w+ \d\d:\d\d”/);
 });
 
 test('a slot that the first read returned altered is still saved before its write', async () => {

@@ -1,10 +1,10 @@
 import { spawnSync } from 'node:child_process';
 
-import { compileProgram, getSanitizerFlags } from './compileProgram';
-
 import { compilePattern } from '@/domain/compilePattern';
 import { packStepTable } from '@/domain/packStepTable';
 import type { Pattern } from '@/domain/pattern';
+
+import { compileProgram, getSanitizerFlags } from './compileProgram';
 
 /** The engine's default sample rate, and the length of a step at its default 120 BPM. */
 export const SAMPLE_RATE = 48_000;
