@@ -6,6 +6,7 @@ import { createDevControls } from './devControls';
 import { DevRoot } from './DevRoot';
 import { forwardBrowserKeys } from './forwardBrowserKeys';
 import { stubSystemSettings } from './stubSystemSettings';
+import { suppressEmulatedMouseEvents } from './suppressEmulatedMouseEvents';
 
 const services = createFakeServices();
 const controls = createDevControls(services);
@@ -14,5 +15,6 @@ Object.assign(globalThis, { citricDev: controls });
 controls.attachDevice();
 forwardBrowserKeys(services.keyboardInput);
 stubSystemSettings();
+suppressEmulatedMouseEvents();
 
 registerRootComponent(() => createElement(DevRoot, { controls }));

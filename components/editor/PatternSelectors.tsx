@@ -12,7 +12,7 @@ import {
   SECTIONS,
   SLOTS_PER_SECTION,
 } from '@/domain/pattern';
-import { useEditorStore } from '@/hooks/useStores';
+import { useEditorStore, useStores } from '@/hooks/useStores';
 import type { EditorState } from '@/stores/editorStore';
 
 const GROUP_OPTIONS = GROUP_NAMES.map((name, index) => ({
@@ -34,11 +34,13 @@ function useAddressField<Field extends keyof PatternAddress>(
   onValueChange: (value: PatternAddress[Field]) => void;
   disabled: boolean;
 } {
-  const address = getPatternAddress(useEditorStore((state) => state.patternIndex));
-  const openPattern = useEditorStore((state) => state.openPattern);
+  const { editorStore } = useStores();
   return {
-    value: address[field],
-    onValueChange: (value) => openPattern(getPatternIndex({ ...address, [field]: value })),
+    value: useEditorStore((state) => getPatternAddress(state.patternIndex)[field]),
+    onValueChange: (value) => {
+      const { patternIndex, openPattern } = editorStore.getState();
+      openPattern(getPatternIndex({ ...getPatternAddress(patternIndex), [field]: value }));
+    },
     disabled: useEditorStore((state) => state.isLocked),
   };
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Path, Rect } from 'react-native-svg';
 
 import { ROLL_COLORS } from '@/constants/colors';
@@ -15,7 +15,7 @@ interface FlagCellProps {
 }
 
 /** One cell of the Accent or Slide row. */
-export function FlagCell({
+export const FlagCell = memo(function FlagCell({
   geometry,
   flag,
   stepIndex,
@@ -48,4 +48,4 @@ export function FlagCell({
       )}
     </>
   );
-}
+});

@@ -133,7 +133,7 @@ export const PianoKey = memo(function PianoKey({
         y={centerY}
         size={isBlack ? fontSize * 0.86 : fontSize}
         anchor="end"
-        isBold={isC || state !== 'idle'}
+        isBold={isC || isBlack}
         fill={ink}
       >
         {isC ? formatNoteName(getNoteNumber({ pitch, octave })) : getPitchClassName(pitch)}

@@ -7,19 +7,18 @@ import { type Box, getBottom, getRight } from './geometry';
 interface RollLayerProps {
   /** The part of the roll that the layer covers. Its children use the roll's coordinates. */
   readonly box: Box;
-  readonly testID?: string;
   readonly children: ReactNode;
 }
 
 /** A phone redraws a whole `Svg` when any child changes, so the roll is split into layers. */
-export function RollLayer({ box, testID, children }: RollLayerProps): ReactElement {
+export function RollLayer({ box, children }: RollLayerProps): ReactElement {
   // The native `Svg` truncates a fractional size, which would scale the drawing down.
   const x = Math.floor(box.x);
   const y = Math.floor(box.y);
   const width = Math.ceil(getRight(box)) - x;
   const height = Math.ceil(getBottom(box)) - y;
   return (
-    <View aria-hidden testID={testID} style={[styles.layer, { left: x, top: y }]}>
+    <View aria-hidden style={[styles.layer, { left: x, top: y, width, height }]}>
       <Svg width={width} height={height} viewBox={`${x} ${y} ${width} ${height}`}>
         {children}
       </Svg>
@@ -27,4 +26,6 @@ export function RollLayer({ box, testID, children }: RollLayerProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ layer: { position: 'absolute', pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', overflow: 'hidden', pointerEvents: 'none' },
+});

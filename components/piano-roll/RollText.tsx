@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as SvgText } from 'react-native-svg';
 
 import { FONTS } from '@/constants/typography';
@@ -19,7 +19,7 @@ interface RollTextProps {
 }
 
 /** Centers by arithmetic, because `alignmentBaseline` differs between iOS and Android. */
-export function RollText({
+export const RollText = memo(function RollText({
   x,
   y,
   size,
@@ -40,4 +40,4 @@ export function RollText({
       {children}
     </SvgText>
   );
-}
+});
