@@ -1,11 +1,22 @@
-const ROLL_ELEMENT_SELECTOR =
-  '[data-testid^="piano-key-"], [data-testid^="octave-row-"], [data-testid^="step-"]';
+/** The views that react-native-gesture-handler drives. Every other control needs its click. */
+const GESTURE_VIEW_SELECTOR = [
+  '[data-testid^="piano-key-"]',
+  '[data-testid^="octave-row-"]',
+  '[data-testid^="step-"]',
+  '[aria-label="BPM"]',
+  '[aria-label="Steps"]',
+].join();
 
-/** A browser follows each tap with mouse events and a focus change. A phone app gets neither. */
+/**
+ * A browser follows a touch with mouse events and a click, which would land on the sheet that a
+ * hold has just opened. A phone app gets neither.
+ */
 export function suppressEmulatedMouseEvents(): void {
   if (typeof document === 'undefined') return;
   document.addEventListener('touchend', (event) => {
-    const isOnRoll = event.target instanceof Element && event.target.matches(ROLL_ELEMENT_SELECTOR);
-    if (isOnRoll && event.cancelable) event.preventDefault();
+    const { target, cancelable } = event;
+    if (cancelable && target instanceof Element && target.closest(GESTURE_VIEW_SELECTOR)) {
+      event.preventDefault();
+    }
   });
 }

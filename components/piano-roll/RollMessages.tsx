@@ -72,7 +72,7 @@ function SilentNotice(): ReactElement {
       <AppText variant="label" font="semibold">
         This pattern is silent
       </AppText>
-      <AppText variant="caption" color="textSecondary">
+      <AppText variant="caption" color="textSecondary" style={styles.centered}>
         Play a key or tap a cell to add a note.
       </AppText>
     </View>
@@ -112,6 +112,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.md,
   },
+  centered: { textAlign: 'center' },
   notice: {
     alignSelf: 'center',
     alignItems: 'center',

@@ -71,7 +71,7 @@ export function ToastHost(): ReactElement | null {
               {toast.message}
             </AppText>
             {toast.detail && (
-              <AppText variant="label" color="textSecondary">
+              <AppText variant="caption" color="textSecondary">
                 {toast.detail}
               </AppText>
             )}
@@ -118,9 +118,9 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    gap: 10,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
   },
   text: { flex: 1 },
   action: {

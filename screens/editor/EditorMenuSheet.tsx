@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { type StoreApi, useStore } from 'zustand';
 
-import type { MovableControl } from '@/components/editor/editorLayout';
+import type { EditorLayout } from '@/components/editor/editorLayout';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -27,12 +28,13 @@ export interface EditorMenuItem {
 }
 
 interface EditorMenuSheetProps {
-  readonly movedControls: readonly MovableControl[];
+  readonly layoutStore: StoreApi<Pick<EditorLayout, 'menuControls'>>;
   readonly extraItems: readonly EditorMenuItem[];
 }
 
-export function EditorMenuSheet({ movedControls, extraItems }: EditorMenuSheetProps): ReactElement {
+export function EditorMenuSheet({ layoutStore, extraItems }: EditorMenuSheetProps): ReactElement {
   const { showSheet } = useSheets();
+  const { menuControls } = useStore(layoutStore);
   const patternIndex = useEditorStore((state) => state.patternIndex);
   const { exportPatternMidi, exportPatternSeq, exportBankMidi, exportBankSqs } = useFileExport();
 
@@ -57,9 +59,9 @@ export function EditorMenuSheet({ movedControls, extraItems }: EditorMenuSheetPr
   return (
     <Sheet title="Menu">
       {extraItems.length > 0 && <MenuGroup items={extraItems} />}
-      {movedControls.length > 0 && (
+      {menuControls.length > 0 && (
         <ListGroup>
-          {movedControls.map((name) => (
+          {menuControls.map((name) => (
             <MovedControlRow key={name} name={name} />
           ))}
         </ListGroup>

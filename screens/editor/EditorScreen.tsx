@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore } from 'zustand/vanilla';
 
 import { ControlColumn, ControlRow } from '@/components/editor/ControlBars';
 import type { EditorHandlers } from '@/components/editor/EditorControl';
@@ -60,9 +61,13 @@ function EditorContent({
   const { toolbarRows, actions, areActionsBeside, menuControls, controlHeight } =
     getEditorLayout(size);
 
+  // The menu is drawn outside this tree, and must follow a rotation or a host's resize.
+  const [layoutStore] = useState(() => createStore(() => ({ menuControls })));
+  useEffect(() => layoutStore.setState({ menuControls }), [layoutStore, menuControls]);
+
   const handlers: EditorHandlers = {
     showMenu: () =>
-      showSheet(<EditorMenuSheet movedControls={menuControls} extraItems={extraMenuItems} />),
+      showSheet(<EditorMenuSheet layoutStore={layoutStore} extraItems={extraMenuItems} />),
     showPatternSheet: () => showSheet(<PatternSheet />),
     showRandomSheet: () => showSheet(<RandomSheet />),
     showTempoSheet: () => showSheet(<TempoSheet />),

@@ -141,6 +141,14 @@ describe('viewBank and openBank', () => {
     expect(getEditor()).toMatchObject({ patternIndex: 12, history });
   });
 
+  test('another bank opens on its first line', async () => {
+    const patterns = createTestBank().patterns.with(9, createTestPattern(9, 4));
+    const { getBankList, getEditor } = await createFixture(['A', 'B'], { patterns });
+    await getBankList().openBank('B');
+
+    expect(getEditor().patternIndex).toBe(9);
+  });
+
   test('a bank that no longer exists is reported', async () => {
     const { getBankList, toasts } = await createFixture(['A']);
 

@@ -84,6 +84,15 @@ test('a hold on BPM opens the input and does not count as a tap', async ({ page 
   await expect(page.getByRole('slider', { name: 'BPM' })).toHaveText('120BPM');
 });
 
+test('the sheet that a hold on Steps opens stays open after the release', async ({ page }) => {
+  const touchScreen = await createTouchScreen(page);
+  await touchScreen.press(await getCenter(page.getByRole('slider', { name: 'Steps' })));
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await touchScreen.release();
+  await page.getByRole('radio', { name: '6 steps', exact: true }).tap();
+  await expect(page.getByRole('radio', { name: '6 steps', exact: true })).toBeChecked();
+});
+
 test('a drag on Steps snaps and does not count as a tap', async ({ page }) => {
   const field = page.getByRole('slider', { name: 'Steps' });
   const start = await getCenter(field);

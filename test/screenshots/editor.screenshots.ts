@@ -4,7 +4,7 @@ import { parsePattern } from '@/test/support/parsePattern';
 
 import { defineState, VIEWPORTS } from './support/defineState';
 import { ACID_LINE, loadPatterns } from '../browser/support/loadPattern';
-import { tapButton } from '../browser/support/preview';
+import { openTab, tapButton } from '../browser/support/preview';
 import {
   createTouchScreen,
   getCellCenter,
@@ -135,4 +135,35 @@ defineToastState('editor-toast-range', ['Shift+ArrowUp'], parsePattern('36 60 43
 defineToastState('editor-toast-tie', ['KeyD']);
 defineState('editor-toast-sent', loadSet, {
   beforeCapture: (page) => tapButton(page, 'Send pattern'),
+});
+defineState(
+  'editor-toast-save-failed',
+  async (page) => {
+    await loadSet(page);
+    await page.evaluate(() => {
+      citricDev.services.bankRepository.savePattern = () => Promise.reject(new Error('disk full'));
+    });
+    await page.getByTestId('piano-key-4').tap();
+  },
+  { beforeCapture: (page) => tapButton(page, 'Retry') },
+);
+defineState('editor-toast-backup-copy', loadSet, {
+  beforeCapture: async (page) => {
+    await page.evaluate(async () => {
+      const { bankRepository } = citricDev.services;
+      const bank = (await bankRepository.getBank((await bankRepository.getSelection())!.bankId))!;
+      await bankRepository.saveBank({ ...bank, id: 'backup', name: 'Backup', source: 'device' });
+      await bankRepository.saveSelection({ bankId: 'backup', patternIndex: 2 });
+      citricDev.restartApp();
+    });
+    await page.getByText('Backup', { exact: true }).waitFor();
+    await page.getByTestId('step-1').waitFor();
+    await page.keyboard.press('KeyA');
+  },
+});
+defineState('editor-live-send', async (page) => {
+  await loadSet(page);
+  await openTab(page, 'Device');
+  await page.getByRole('switch', { name: 'Live send' }).tap();
+  await openTab(page, 'Editor');
 });

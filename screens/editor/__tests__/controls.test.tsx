@@ -14,7 +14,7 @@ import {
   typeKey,
 } from '@/test/support/editorDriver';
 import { parsePattern } from '@/test/support/parsePattern';
-import { advanceTime, openTab, press, renderApp } from '@/test/support/renderApp';
+import { advanceTime, layOutRoots, openTab, press, renderApp } from '@/test/support/renderApp';
 
 test('the selectors open another pattern', async () => {
   await renderEditor(parsePattern('40 43'));
@@ -90,6 +90,13 @@ test('a small view offers the controls that do not fit in the menu', async () =>
   await press('Menu');
   await press('Random');
   expect(screen.getByRole('button', { name: 'Generate' })).toBeOnTheScreen();
+});
+
+test('an open menu follows a resize', async () => {
+  await renderApp();
+  await press('Menu');
+  await layOutRoots({ width: 400, height: 260 });
+  expect(screen.getByRole('button', { name: 'Clear' })).toBeOnTheScreen();
 });
 
 test('one tap on Send puts the entered line into the device', async () => {

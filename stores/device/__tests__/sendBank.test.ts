@@ -1,7 +1,7 @@
 import { FakeTd3 } from '@/dev/fakes/FakeTd3';
 import { createBank, createClearedBankContent } from '@/domain/bank';
 import { decodeBankFile } from '@/formats/bankFile';
-import { encodePatternBlock } from '@/formats/patternBlock';
+import { decodePatternBlock, encodePatternBlock } from '@/formats/patternBlock';
 import { omitClearedPatterns } from '@/services/device/sendBank';
 import { createSampleBankContent } from '@/test/support/arbitraries';
 import {
@@ -112,6 +112,15 @@ test('asks for no confirmation and saves no backup if nothing differs', async ()
 test('can leave the device’s patterns where the bank has cleared ones', async () => {
   const { td3, sendBank } = await createHarness();
   await sendBank(createBankWithChanges(createClearedBankContent(), [5]), omitClearedPatterns);
+
+  expect(getDeviceBlocks(td3)).toEqual(getBankBlocks(createBankWithChanges(ORIGINAL, [5])));
+});
+
+test('counts the device’s own empty slots as cleared', async () => {
+  const { td3, sendBank } = await createHarness();
+  const emptyBlock = new FakeTd3().getPatternBlock(0);
+  const patterns = ORIGINAL.patterns.map((_, index) => decodePatternBlock(emptyBlock, index));
+  await sendBank(createBankWithChanges({ ...ORIGINAL, patterns }, [5]), omitClearedPatterns);
 
   expect(getDeviceBlocks(td3)).toEqual(getBankBlocks(createBankWithChanges(ORIGINAL, [5])));
 });
