@@ -40,7 +40,8 @@ export const OctaveRow = memo(function OctaveRow({
   const fontSize = Math.min(maxFontSize, body.height / CONTENT_HEIGHT_IN_EM);
   const badgeRadius = fontSize * 0.72;
   const badge = { x, y: getBottom(body) - fontSize };
-  const labelY = Math.min(getCenter(body).y, badge.y - badgeRadius - fontSize * 1.15);
+  const lowestLabelY = noteCount > 0 ? badge.y - badgeRadius - fontSize * 1.15 : Infinity;
+  const labelY = Math.min(getCenter(body).y, lowestLabelY);
   const ink = isSelected ? ROLL_COLORS.onNote : ROLL_COLORS.brightLabel;
 
   return (
