@@ -37,7 +37,14 @@ export function CableGuide(): ReactElement {
 function CableDrawing(): ReactElement {
   const { colors } = useTheme();
   return (
-    <Svg width="100%" height={64} viewBox="0 0 260 64" preserveAspectRatio="xMinYMid" aria-hidden>
+    <Svg
+      width="100%"
+      height={64}
+      viewBox="0 0 260 64"
+      preserveAspectRatio="xMinYMid"
+      style={styles.drawing}
+      aria-hidden
+    >
       <G fill="none" stroke={colors.text} strokeWidth={1.5} strokeLinecap="round">
         <Rect x={1} y={16} width={62} height={32} rx={7} />
         <Path d="M7 27v10" />
@@ -62,6 +69,7 @@ function CableDrawing(): ReactElement {
 
 const styles = StyleSheet.create({
   guide: { gap: SPACING.sm },
+  drawing: { marginBottom: SPACING.xs },
   step: { flexDirection: 'row', gap: SPACING.md },
   stepText: { flex: 1 },
 });

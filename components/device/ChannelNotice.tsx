@@ -16,7 +16,7 @@ export function ChannelNotice(): ReactElement | null {
     <Notice
       tone="warning"
       title="The TD-3 will not play your notes"
-      message={`Citric sends on channel ${midiChannel}, but it listens on channel ${deviceChannel}.`}
+      message={`It listens on channel ${deviceChannel}, but Citric sends on channel ${midiChannel}.`}
     >
       <Button
         title={`Use channel ${deviceChannel}`}

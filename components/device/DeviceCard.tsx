@@ -7,6 +7,7 @@ import { useDeviceStore, useSettingsStore } from '@/hooks/useStores';
 
 import { ConnectionHelp } from './ConnectionHelp';
 import { describeConnection } from './describeConnection';
+import { selectNoticeFailure } from './FailureNotice';
 import { AppText } from '../ui/AppText';
 import { GradientBackground } from '../ui/GradientBackground';
 
@@ -14,6 +15,9 @@ import { GradientBackground } from '../ui/GradientBackground';
 export function DeviceCard(): ReactElement {
   const background = useSettingsStore((state) => state.settings.background);
   const { title, message } = useDeviceStore(useShallow(describeConnection));
+  const isReconnectInNotice = useDeviceStore(
+    (state) => state.status === 'error' && selectNoticeFailure(state) !== null,
+  );
   return (
     <GradientBackground background={background} style={styles.card}>
       <View accessible aria-live="polite">
@@ -24,7 +28,7 @@ export function DeviceCard(): ReactElement {
           {message}
         </AppText>
       </View>
-      <ConnectionHelp />
+      {!isReconnectInNotice && <ConnectionHelp />}
     </GradientBackground>
   );
 }

@@ -23,7 +23,11 @@ export function RecoveryNotice(): ReactElement | null {
   const backupText = `Its earlier patterns stay saved as “${send.backupName}”.`;
   if (!send.canRecover) {
     return (
-      <Notice tone="info" title={title} message={`The device has changed since. ${backupText}`}>
+      <Notice
+        tone="info"
+        title={title}
+        message={`The device has changed since. ${backupText} To put them back, open that bank and send it.`}
+      >
         <Button title="Dismiss" style={styles.action} onPress={dismissInterruptedSend} />
       </Notice>
     );

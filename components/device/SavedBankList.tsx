@@ -7,6 +7,7 @@ import type { BankSummary } from '@/domain/bank';
 import { useBankListStore } from '@/hooks/useStores';
 
 import { SavedBankRow } from './SavedBankRow';
+import { AppText } from '../ui/AppText';
 import { SectionLabel } from '../ui/SectionLabel';
 
 /** A new backup is inserted at the top, where it must not push the header out of view. */
@@ -42,6 +43,13 @@ export function SavedBankList({ ref, header, onBankPress }: SavedBankListProps):
           <SectionLabel style={styles.label}>Saved banks</SectionLabel>
         </>
       }
+      ListFooterComponent={
+        summaries.length === 1 ? (
+          <AppText variant="label" color="textSecondary" style={styles.hint}>
+            Back up your TD-3, or import a file on the Bank tab, and it appears here.
+          </AppText>
+        ) : null
+      }
       contentContainerStyle={styles.content}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       onEndReached={loadMoreBanks}
@@ -52,5 +60,6 @@ export function SavedBankList({ ref, header, onBankPress }: SavedBankListProps):
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  hint: { marginTop: SPACING.sm, paddingHorizontal: SPACING.xs },
   label: { marginBottom: SPACING.sm },
 });

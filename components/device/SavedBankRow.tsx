@@ -8,6 +8,7 @@ import { useEditorStore } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 
 import { describeBank } from './describeBank';
+import { useIsNarrowColumn } from './useIsNarrowColumn';
 import { MiniRoll } from '../bank/MiniRoll';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -30,12 +31,15 @@ export const SavedBankRow = memo(function SavedBankRow({
   const { colors } = useTheme();
   const isWorkingBank = useEditorStore((state) => state.bank.id === summary.id);
   const description = describeBank(summary, new Date());
+  const isCompact = useIsNarrowColumn();
+  const descriptionVariant = isCompact ? 'caption' : 'label';
   return (
     <Touchable
       label={isWorkingBank ? `${summary.name}, working bank` : summary.name}
       accessibilityHint={description}
       style={[
         styles.row,
+        isCompact && styles.compactRow,
         isFirst ? styles.firstRow : styles.dividedRow,
         isLast && styles.lastRow,
         { backgroundColor: colors.surface, borderTopColor: colors.border },
@@ -43,15 +47,20 @@ export const SavedBankRow = memo(function SavedBankRow({
       onPress={() => onPress(summary.id)}
     >
       <View style={styles.thumbnail}>
-        <MiniRoll pattern={summary.previewPattern} width={52} height={28} noteHeight={2} />
+        <MiniRoll
+          pattern={summary.previewPattern}
+          width={isCompact ? 40 : 52}
+          height={28}
+          noteHeight={2}
+        />
       </View>
       <View style={styles.text}>
-        <AppText font="semibold" numberOfLines={2}>
+        <AppText variant={isCompact ? 'label' : 'body'} font="semibold" numberOfLines={2}>
           {summary.name}
         </AppText>
-        <AppText variant="label" color="textSecondary">
+        <AppText variant={descriptionVariant} color="textSecondary">
           {isWorkingBank && (
-            <AppText variant="label" font="semibold" color="tint">
+            <AppText variant={descriptionVariant} font="semibold" color="tint">
               {'Working · '}
             </AppText>
           )}
@@ -71,6 +80,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  compactRow: { gap: SPACING.sm, paddingLeft: SPACING.md, paddingRight: SPACING.sm },
   firstRow: { borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg },
   dividedRow: { borderTopWidth: StyleSheet.hairlineWidth },
   lastRow: { borderBottomLeftRadius: RADIUS.lg, borderBottomRightRadius: RADIUS.lg },

@@ -34,7 +34,7 @@ export function SlotMap({ changedIndexes, clearedIndexes }: SlotMapProps): React
         style={[
           styles.slot,
           { backgroundColor: isFilled ? colors.primary : colors.control },
-          isCleared && { borderWidth: 1.5, borderColor: colors.warning },
+          isCleared && { borderWidth: 1, borderColor: colors.warning },
         ]}
       >
         <AppText
@@ -83,10 +83,16 @@ export function SlotMap({ changedIndexes, clearedIndexes }: SlotMapProps): React
 }
 
 const styles = StyleSheet.create({
-  map: { gap: SPACING.xs, padding: SPACING.md, borderRadius: RADIUS.lg },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  map: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    padding: SPACING.md,
+    borderRadius: RADIUS.lg,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   groupName: { width: 26 },
   sectionName: { flex: 1, textAlign: 'center' },
   section: { flex: 1, flexDirection: 'row', gap: 2 },
-  slot: { flex: 1, height: 22, alignItems: 'center', justifyContent: 'center', borderRadius: 4 },
+  slot: { flex: 1, height: 20, alignItems: 'center', justifyContent: 'center', borderRadius: 4 },
 });

@@ -2,16 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
-import { useRootSize } from '@/hooks/useRootSize';
 import { useDeviceStore } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 
+import { useIsNarrowColumn } from './useIsNarrowColumn';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
-
-/** In a narrower column, three buttons cannot hold their full text on one line. */
-const MIN_FULL_TEXT_WIDTH = 380;
 
 interface TransferButtonProps {
   readonly icon: IconName;
@@ -21,7 +18,7 @@ interface TransferButtonProps {
   readonly onPress: () => void;
 }
 
-/** A large button that is enabled while a device is connected and idle. */
+/** A large button that is enabled while a device is connected and idle, and else only outlined. */
 export function TransferButton({
   icon,
   title,
@@ -31,26 +28,27 @@ export function TransferButton({
 }: TransferButtonProps): ReactElement {
   const { colors } = useTheme();
   const isConnected = useDeviceStore((state) => state.status === 'connected');
-  const { width, isWide, isShort } = useRootSize();
-  const isCompact = isShort || (isWide ? width / 2 : width) < MIN_FULL_TEXT_WIDTH;
+  const isCompact = useIsNarrowColumn();
   return (
     <Touchable
       label={title}
       accessibilityHint={subtitle}
       disabled={!isConnected}
+      isDimmed={false}
       style={[
         styles.button,
         isCompact && styles.compactButton,
-        { backgroundColor: colors.surface },
+        isConnected ? { backgroundColor: colors.surface } : { borderColor: colors.border },
       ]}
       onPress={onPress}
     >
       <View style={[styles.icon, { backgroundColor: colors.control }]}>
-        <Icon name={icon} size={18} color="tint" />
+        <Icon name={icon} size={18} color={isConnected ? 'tint' : 'textSecondary'} />
       </View>
       <AppText
         variant={isCompact ? 'caption' : 'label'}
         font="semibold"
+        color={isConnected ? 'text' : 'textSecondary'}
         isFixedSize
         numberOfLines={2}
       >
@@ -64,8 +62,15 @@ export function TransferButton({
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, padding: SPACING.md, paddingRight: SPACING.xs, borderRadius: RADIUS.lg },
-  compactButton: { alignItems: 'center', paddingLeft: SPACING.xs },
+  button: {
+    flex: 1,
+    padding: SPACING.md,
+    paddingRight: 2,
+    borderRadius: RADIUS.lg,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  compactButton: { alignItems: 'center', paddingLeft: 2 },
   icon: {
     width: 36,
     height: 36,

@@ -22,10 +22,15 @@ export function AppearanceSection(): ReactElement {
   return (
     <SettingsSection title="Appearance">
       <View style={styles.content}>
-        <AppText font="semibold" style={styles.title} aria-hidden>
+        <AppText font="semibold" aria-hidden>
           Editor background
         </AppText>
         <BackgroundPicker value={background} onValueChange={setBackground} />
+      </View>
+      <View style={styles.content}>
+        <AppText font="semibold" aria-hidden>
+          Theme
+        </AppText>
         <SegmentedControl
           label="Theme"
           options={THEME_OPTIONS}
@@ -38,6 +43,5 @@ export function AppearanceSection(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.md, padding: SPACING.md },
-  title: { paddingHorizontal: SPACING.xs },
+  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.md },
 });

@@ -33,7 +33,7 @@ export function MidiSection(): ReactElement {
     <SettingsSection title="MIDI">
       <ListRow
         title="MIDI channel"
-        description="Where notes are sent"
+        description="Where notes go"
         trailing={
           <Stepper
             label="MIDI channel"

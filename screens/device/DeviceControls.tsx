@@ -47,7 +47,7 @@ export function DeviceControls(): ReactElement {
         <TransferButton
           icon="download"
           title="Backup bank"
-          subtitle="Device to phone"
+          subtitle="To this phone"
           shortSubtitle="To phone"
           onPress={promptForBackupName}
         />
@@ -62,6 +62,7 @@ export function DeviceControls(): ReactElement {
           icon="layers"
           title="Send bank"
           subtitle={bankName}
+          shortSubtitle={`${PATTERN_COUNT} patterns`}
           onPress={() => sendBank(editorStore.getState().bank)}
         />
       </View>

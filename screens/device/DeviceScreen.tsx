@@ -5,7 +5,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { DeviceStatusPill } from '@/components/device/DeviceStatusPill';
 import { SavedBankList } from '@/components/device/SavedBankList';
-import { TransferProgress } from '@/components/device/TransferProgress';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/layout';
 import type { BankSummary } from '@/domain/bank';
@@ -14,6 +13,7 @@ import { useDeviceStore, useStores } from '@/hooks/useStores';
 import type { TabNavigation } from '@/navigation/tabs';
 
 import { DeviceControls } from './DeviceControls';
+import { ProgressDock } from './ProgressDock';
 
 export function DeviceScreen(): ReactElement {
   const navigation = useNavigation<TabNavigation>();
@@ -60,9 +60,7 @@ export function DeviceScreen(): ReactElement {
             <SavedBankList ref={listRef} header={<DeviceControls />} onBankPress={viewBank} />
           )}
         </View>
-        <View style={styles.progress}>
-          <TransferProgress />
-        </View>
+        <ProgressDock />
       </View>
     </Screen>
   );
@@ -72,11 +70,4 @@ const styles = StyleSheet.create({
   body: { flex: 1, flexDirection: 'row' },
   column: { flex: 1 },
   controls: { paddingLeft: SPACING.lg },
-  progress: {
-    position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
-    bottom: SPACING.md,
-    pointerEvents: 'box-none',
-  },
 });

@@ -94,6 +94,20 @@ async function startBackup(page: Page) {
   await tapButton(page, 'Back up');
 }
 
+/** Deletes the backups of earlier captures, and keeps the older one of `openWithLibrary`. */
+async function deleteNewBackups(page: Page) {
+  await page.evaluate(async (maxAgeMs) => {
+    const { bankRepository } = citricDev.services;
+    for (const { id, source, createdAt } of await bankRepository.listBanks(0, 10)) {
+      const isNew = Date.now() - Date.parse(createdAt) < maxAgeMs;
+      if (source === 'device' && isNew) await bankRepository.deleteBank(id);
+    }
+  }, HOUR_MS);
+  // The list reloads when the screen gains focus.
+  await openTab(page, 'Settings');
+  await openTab(page, 'Device');
+}
+
 /** Confirms Send bank and applies `fault` at its tenth write. */
 async function interruptSend(page: Page, fault: FakeTd3Fault | 'silence' | 'unplug') {
   await openWithLibrary(page);
@@ -114,7 +128,9 @@ async function interruptSend(page: Page, fault: FakeTd3Fault | 'silence' | 'unpl
 
 defineState('device-connected', (page) => openWithLibrary(page));
 
-defineState('device-one-bank', (page) => openTab(page, 'Device'));
+defineState('device-one-bank', (page) => openTab(page, 'Device'), {
+  beforeCapture: (page) => page.getByText('it appears here').scrollIntoViewIfNeeded(),
+});
 
 defineState(
   'device-hundreds-of-banks',
@@ -188,6 +204,7 @@ defineState('device-progress', async (page) => {
 
 defineState('device-success', (page) => openWithLibrary(page), {
   beforeCapture: async (page) => {
+    await deleteNewBackups(page);
     await startBackup(page);
     await page.getByText('are on this phone').waitFor();
   },

@@ -3,6 +3,13 @@ import { openTab, tapButton } from '../browser/support/preview';
 
 defineState('settings', (page) => openTab(page, 'Settings'));
 
+defineState('settings-appearance', (page) => openTab(page, 'Settings'), {
+  beforeCapture: (page) =>
+    page
+      .getByRole('radio', { name: 'Tangerine' })
+      .evaluate((swatch) => swatch.scrollIntoView({ block: 'center' })),
+});
+
 defineState(
   'settings-about',
   async (page) => {
@@ -15,5 +22,5 @@ defineState(
 defineState('settings-licenses', async (page) => {
   await openTab(page, 'Settings');
   await tapButton(page, 'Open-source licences');
-  await tapButton(page, '@expo/vector-icons');
+  await tapButton(page, '@babel/runtime');
 });
