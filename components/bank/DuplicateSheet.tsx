@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { SPACING } from '@/constants/layout';
 import type { Bank } from '@/domain/bank';
 import { formatPatternAddress, isUnusedPattern } from '@/domain/pattern';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
@@ -65,13 +66,13 @@ export function DuplicateSheet({
         Tap the slot for the copy. You can undo it.
         {!isWorkingBank && ` “${bank.name}” becomes your working bank.`}
       </AppText>
-      <View onLayout={handleGridLayout}>
+      <View style={styles.grid} onLayout={handleGridLayout}>
         <PatternGrid
           patterns={bank.patterns}
           width={gridSize?.width ?? INITIAL_GRID_WIDTH}
           height={0}
           selectedIndex={targetIndex}
-          disabledIndex={sourceIndex}
+          copySourceIndex={sourceIndex}
           onPatternPress={setTargetIndex}
         />
       </View>
@@ -79,4 +80,4 @@ export function DuplicateSheet({
   );
 }
 
-const styles = StyleSheet.create({ confirm: { flex: 1 } });
+const styles = StyleSheet.create({ grid: { marginTop: SPACING.xs }, confirm: { flex: 1 } });

@@ -9,6 +9,8 @@ import { EXPORT_SOURCE_NAMES, type ExportSource } from './exportSource';
 interface ExportSourceSheetProps {
   /** What is exported, for example "I-A-3". */
   readonly subject: string;
+  /** The display name of the `savedBank` source. */
+  readonly localSourceName: string;
   readonly bankName: string;
   readonly onSelect: (source: ExportSource) => void;
 }
@@ -16,6 +18,7 @@ interface ExportSourceSheetProps {
 /** Asks for the source where no export source label is on the screen. */
 export function ExportSourceSheet({
   subject,
+  localSourceName,
   bankName,
   onSelect,
 }: ExportSourceSheetProps): ReactElement {
@@ -24,14 +27,14 @@ export function ExportSourceSheet({
       <ListGroup>
         <ActionRow
           icon="layers"
-          title={EXPORT_SOURCE_NAMES.savedBank}
-          description={`“${bankName}”, as you see it in the editor`}
+          title={localSourceName}
+          description={`“${bankName}”, with all your edits`}
           onPress={() => onSelect('savedBank')}
         />
         <ActionRow
           icon="cpu"
           title={EXPORT_SOURCE_NAMES.device}
-          description="What the TD-3 holds now, without edits that you have not sent"
+          description="The TD-3’s copy, without unsent edits"
           onPress={() => onSelect('device')}
         />
       </ListGroup>

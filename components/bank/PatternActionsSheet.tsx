@@ -106,12 +106,11 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   flexible: { flex: 1 },
   preview: {
-    justifyContent: 'space-between',
     gap: SPACING.md,
     padding: SPACING.lg,
     borderRadius: RADIUS.lg,
     backgroundColor: ROLL_COLORS.panel,
   },
-  roll: { height: PREVIEW_HEIGHT },
+  roll: { height: PREVIEW_HEIGHT, flexGrow: 1 },
   summary: { color: ROLL_COLORS.label },
 });

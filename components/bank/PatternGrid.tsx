@@ -24,7 +24,7 @@ interface PatternGridProps {
   /** The visible height. The grid is taller where its tiles would become too small. */
   readonly height: number;
   readonly selectedIndex: number | null;
-  readonly disabledIndex?: number;
+  readonly copySourceIndex?: number;
   readonly differingIndexes?: readonly number[] | null;
   /** Keep it stable, or all 64 tiles render again. */
   readonly onPatternPress: (patternIndex: number) => void;
@@ -36,7 +36,7 @@ export const PatternGrid = memo(function PatternGrid({
   width,
   height,
   selectedIndex,
-  disabledIndex,
+  copySourceIndex,
   differingIndexes,
   onPatternPress,
 }: PatternGridProps): ReactElement {
@@ -57,7 +57,7 @@ export const PatternGrid = memo(function PatternGrid({
           height={tileHeight}
           isSelected={patternIndex === selectedIndex}
           differsFromDevice={differingIndexes?.includes(patternIndex) ?? false}
-          disabled={patternIndex === disabledIndex}
+          isCopySource={patternIndex === copySourceIndex}
           onPress={onPatternPress}
         />
       );

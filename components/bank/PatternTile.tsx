@@ -28,7 +28,8 @@ interface PatternTileProps {
   readonly height: number;
   readonly isSelected: boolean;
   readonly differsFromDevice: boolean;
-  readonly disabled: boolean;
+  /** The pattern that is being duplicated. It cannot be the target. */
+  readonly isCopySource: boolean;
   readonly onPress: (patternIndex: number) => void;
 }
 
@@ -39,19 +40,25 @@ export const PatternTile = memo(function PatternTile({
   height,
   isSelected,
   differsFromDevice,
-  disabled,
+  isCopySource,
   onPress,
 }: PatternTileProps): ReactElement {
   const patternIndex = getPatternIndex(pattern);
-  const badge = getPatternBadge(pattern);
+  const badge = isCopySource ? 'original' : getPatternBadge(pattern);
   const inset = 2 * (BORDER_WIDTH + PADDING);
   const differenceText = differsFromDevice ? ', differs from the device' : '';
   return (
     <Touchable
       label={`Pattern ${formatPatternAddress(patternIndex)}, ${describePattern(pattern)}${differenceText}`}
       aria-selected={isSelected}
-      disabled={disabled}
-      style={[styles.tile, isSelected && styles.selectedTile, { width, height }]}
+      disabled={isCopySource}
+      isDimmed={false}
+      style={[
+        styles.tile,
+        isCopySource && styles.copySourceTile,
+        isSelected && styles.selectedTile,
+        { width, height },
+      ]}
       onPress={() => onPress(patternIndex)}
     >
       <AppText
@@ -91,6 +98,7 @@ const styles = StyleSheet.create({
     borderColor: DARK_COLORS.surface,
     backgroundColor: DARK_COLORS.surface,
   },
+  copySourceTile: { borderStyle: 'dashed', borderColor: ROLL_COLORS.label },
   selectedTile: { borderColor: ROLL_COLORS.note },
   slot: {
     position: 'absolute',

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
@@ -9,16 +9,26 @@ import { PatternGrid } from './PatternGrid';
 
 const PADDING = { horizontal: SPACING.lg, top: SPACING.xs, bottom: SPACING.lg } as const;
 
+interface ScrollingPatternGridProps extends Omit<
+  ComponentProps<typeof PatternGrid>,
+  'width' | 'height'
+> {
+  /** Scrolls with the grid, above it. */
+  readonly header?: ReactNode;
+}
+
 /** Fits a `PatternGrid` to the space that is left on a screen. */
-export function ScrollingPatternGrid(
-  gridProps: Omit<ComponentProps<typeof PatternGrid>, 'width' | 'height'>,
-): ReactElement {
+export function ScrollingPatternGrid({
+  header,
+  ...gridProps
+}: ScrollingPatternGridProps): ReactElement {
   const rootSize = useRootSize();
   const [measuredSize, handleLayout] = useMeasuredSize();
   // On a phone in portrait the root's width is exact, so the first frame needs no second render.
   const { width, height } = measuredSize ?? rootSize;
   return (
     <ScrollView contentContainerStyle={styles.content} onLayout={handleLayout}>
+      {header}
       <PatternGrid
         {...gridProps}
         width={width - 2 * PADDING.horizontal}
@@ -30,6 +40,7 @@ export function ScrollingPatternGrid(
 
 const styles = StyleSheet.create({
   content: {
+    gap: SPACING.lg,
     paddingHorizontal: PADDING.horizontal,
     paddingTop: PADDING.top,
     paddingBottom: PADDING.bottom,

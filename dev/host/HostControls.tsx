@@ -49,6 +49,6 @@ export function HostControls({ host }: { readonly host: FakeHost }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   status: { width: '100%' },
 });

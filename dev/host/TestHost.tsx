@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
     paddingTop: (initialWindowMetrics?.insets.top ?? 0) + SPACING.xl,
   },
-  sizes: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  sizes: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   instances: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
 });

@@ -6,8 +6,10 @@ import { ExportSourceLabel } from '@/components/bank/ExportSourceLabel';
 import { ScrollingPatternGrid } from '@/components/bank/ScrollingPatternGrid';
 import { TransferProgress } from '@/components/device/TransferProgress';
 import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/layout';
+import { isUnusedPattern } from '@/domain/pattern';
 import { useBankListStore, useDeviceStore } from '@/hooks/useStores';
 import { findDifferingIndexes } from '@/services/files/compareBanks';
 
@@ -68,6 +70,15 @@ export function BankScreen(): ReactElement {
       />
       <View style={styles.overview}>
         <ScrollingPatternGrid
+          header={
+            bank.patterns.every(isUnusedPattern) && (
+              <Notice
+                tone="info"
+                title="This bank is empty"
+                message="Tap a slot to write a pattern, import a file, or make a backup on the Device tab."
+              />
+            )
+          }
           patterns={bank.patterns}
           selectedIndex={isWorkingBank ? openIndex : null}
           differingIndexes={differingIndexes}

@@ -13,6 +13,7 @@ import {
 } from '@/services/files/createExportedFile';
 
 import { useExclusiveTask } from './useExclusiveTask';
+import { useLocalSourceName } from './useLocalSourceName';
 
 type ExportBank = (request: ExportRequest, bank: Bank, source: ExportSource) => void;
 
@@ -22,6 +23,7 @@ export function useBankExport(): ExportBank {
   const { deviceStore, settingsStore, toastStore, transportStore } = useStores();
   const { showSheet } = useSheets();
   const runExclusively = useExclusiveTask();
+  const localSourceName = useLocalSourceName().toLowerCase();
 
   /** The plugin shows and plays only the host's tempo, so its files have that tempo too. */
   function applyHostTempo(content: NamedContent): NamedContent {
@@ -67,8 +69,8 @@ export function useBankExport(): ExportBank {
     showSheet(
       <ConfirmSheet
         title="Device did not answer. Nothing was changed."
-        message={`Export from the saved bank “${bank.name}” instead? It may differ from the patterns on the TD-3.`}
-        confirmTitle="Export saved bank"
+        message={`Check the USB cable and try again, or export the ${localSourceName} “${bank.name}”. Its patterns may differ from the device’s.`}
+        confirmTitle={`Export ${localSourceName}`}
         onConfirm={() => exportBank(request, bank, 'savedBank')}
       />,
     );

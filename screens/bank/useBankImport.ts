@@ -14,7 +14,12 @@ export function useBankImport(): () => void {
   const runExclusively = useExclusiveTask();
 
   function showError(message: string, detail: string): void {
-    toastStore.getState().showToast({ tone: 'error', message, detail });
+    toastStore.getState().showToast({
+      tone: 'error',
+      message,
+      detail,
+      action: { label: 'Pick file', onPress: startImport },
+    });
   }
 
   /** Returns null after a cancel or a reported failure. */
@@ -62,5 +67,9 @@ export function useBankImport(): () => void {
     bankListStore.getState().viewAddedBank(bank);
   }
 
-  return () => void runExclusively(importBank);
+  function startImport(): void {
+    void runExclusively(importBank);
+  }
+
+  return startImport;
 }

@@ -5,6 +5,7 @@ import { useStores } from '@/hooks/useStores';
 import type { ExportRequest } from '@/services/files/createExportedFile';
 
 import { useBankExport } from './useBankExport';
+import { useLocalSourceName } from './useLocalSourceName';
 
 export interface FileExport {
   exportPatternMidi(patternIndex: number): void;
@@ -21,6 +22,7 @@ export function useFileExport(): FileExport {
   const { deviceStore, editorStore } = useStores();
   const { showSheet } = useSheets();
   const exportBank = useBankExport();
+  const localSourceName = useLocalSourceName();
 
   function requestExport(request: ExportRequest): void {
     const { bank } = editorStore.getState();
@@ -33,6 +35,7 @@ export function useFileExport(): FileExport {
         subject={
           'patternIndex' in request ? formatPatternAddress(request.patternIndex) : 'all patterns'
         }
+        localSourceName={localSourceName}
         bankName={bank.name}
         onSelect={(source) => exportBank(request, bank, source)}
       />,

@@ -1,18 +1,13 @@
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { SavedBankList } from '@/components/device/SavedBankList';
+import { SheetBankList } from '@/components/bank/SheetBankList';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { SPACING } from '@/constants/layout';
 import { useBankListStore } from '@/hooks/useStores';
 import type { PluginProject } from '@/services/plugin/PluginProject';
 
 import { useLoadBank } from './useLoadBank';
-
-/** A virtualized list needs a height. It shrinks where the view is shorter. */
-const LIST_HEIGHT = 420;
 
 export function LoadBankSheet({ project }: { readonly project: PluginProject }): ReactElement {
   const refreshBanks = useBankListStore((state) => state.refreshBanks);
@@ -27,9 +22,7 @@ export function LoadBankSheet({ project }: { readonly project: PluginProject }):
   return (
     <Sheet title="Load bank" isScrollable={!hasBanks}>
       {hasBanks ? (
-        <View style={styles.list}>
-          <SavedBankList onBankPress={loadBank} />
-        </View>
+        <SheetBankList onBankPress={loadBank} />
       ) : (
         <Notice
           tone="info"
@@ -42,8 +35,3 @@ export function LoadBankSheet({ project }: { readonly project: PluginProject }):
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  // The list brings its own horizontal padding.
-  list: { height: LIST_HEIGHT, flexShrink: 1, marginHorizontal: -SPACING.lg },
-});

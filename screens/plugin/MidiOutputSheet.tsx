@@ -6,7 +6,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { SliderRow } from '@/components/ui/SliderRow';
-import { ACCENT_VELOCITY } from '@/domain/compilePattern';
+import { ACCENT_VELOCITY, getDeviceVelocity } from '@/domain/compilePattern';
 import { MIDI_CHANNEL_RANGE, UNACCENTED_VELOCITY_RANGE } from '@/domain/settings';
 import { useDeviceStore } from '@/hooks/useStores';
 import type { DeviceIdentity } from '@/services/device/identifyDevice';
@@ -51,8 +51,9 @@ function describeChannel(identity: DeviceIdentity | null): string {
 }
 
 function describeVelocity(identity: DeviceIdentity | null): string {
+  const deviceVelocity = getDeviceVelocity(identity?.accentThreshold ?? null);
   if (identity?.accentThreshold == null) {
-    return `Accents are ${ACCENT_VELOCITY}. To play a TD-3, use 64.`;
+    return `Accents are ${ACCENT_VELOCITY}. To play a TD-3, use ${deviceVelocity}.`;
   }
-  return `Your ${identity.model} accents every note above ${identity.accentThreshold}.`;
+  return `Use ${deviceVelocity} for your ${identity.model}: it accents above ${identity.accentThreshold}.`;
 }

@@ -62,6 +62,17 @@ describe('Import', () => {
     expect(await readSavedBanks()).toHaveLength(1);
   });
 
+  test('offers to pick another file after a failure', async () => {
+    const { fileExchange } = await renderBankScreen();
+    fileExchange.queuePick({ name: 'Empty.sqs', bytes: new Uint8Array() });
+    await press('Import');
+    fileExchange.queuePick({ name: 'Jam.seq', bytes: createSeqFile(0) });
+
+    await press('Pick file');
+
+    expect(screen.getByRole('heading', { name: 'Jam' })).toBeOnTheScreen();
+  });
+
   test('treats a cancelled picker as no error', async () => {
     const { fileExchange, readSavedBanks } = await renderBankScreen();
     fileExchange.queueCancel();

@@ -32,6 +32,15 @@ async function duplicateFirstPatternToLastSlot() {
   await press('Replace IV-B-8');
 }
 
+test('only an empty bank says how to fill it', async () => {
+  await renderBankScreen();
+  expect(screen.queryByText('This bank is empty')).toBeNull();
+
+  await chooseBankAction('New bank');
+
+  expect(screen.getByText('This bank is empty')).toBeOnTheScreen();
+});
+
 test('the overview shows all 64 patterns and marks the open one', async () => {
   await renderBankScreen();
 

@@ -142,6 +142,18 @@ test("an exported .mid has the host's tempo", async () => {
   expect(track.find(({ type }) => type === 'setTempo').microsecondsPerBeat).toBe(300_000);
 });
 
+test('with a device connected, an export offers the project bank', async () => {
+  const { appServices } = await renderHost();
+  act(() => appServices.midiPort.attachDevice(createLoadedTd3(createSampleBankContent(1))));
+  await advanceTime(100);
+
+  await pressInInstance('Menu', 'Export pattern as .mid', 'Project bank');
+
+  expect(appServices.fileExchange.sharedFiles).toMatchObject([
+    { name: expect.stringContaining('Plugin bank') },
+  ]);
+});
+
 describe('Send pattern', () => {
   const deviceContent = createSampleBankContent(1);
 
