@@ -7,6 +7,9 @@ export const FONTS = {
   monoBold: 'SpaceMono_700Bold',
 } as const;
 
+/** Space Mono's advance width, as a fraction of the font size. */
+export const MONO_CHARACTER_WIDTH_RATIO = 0.612;
+
 export type FontName = keyof typeof FONTS;
 
 export const TEXT_STYLES = {

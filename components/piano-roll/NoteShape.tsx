@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 
 import { ROLL_COLORS } from '@/constants/colors';
+import { MONO_CHARACTER_WIDTH_RATIO } from '@/constants/typography';
 import { clamp } from '@/domain/clamp';
 import { formatNoteName, getOctaveNumber, getPitchClassName, isNoteInRange } from '@/domain/pitch';
 
@@ -14,7 +15,7 @@ import {
   insetBox,
   type RollGeometry,
 } from './geometry';
-import { CHARACTER_WIDTH_RATIO, RollText } from './RollText';
+import { RollText } from './RollText';
 
 const OUTLINE_WIDTH = 1.4;
 const LONGEST_NAME_LENGTH = 'C#2'.length;
@@ -84,7 +85,7 @@ interface NoteLabelProps {
 
 function NoteLabel({ box, noteNumber, fontSize, fill }: NoteLabelProps): ReactElement {
   const { x, y } = getCenter(box);
-  const oneLineSize = (box.width - 2) / (LONGEST_NAME_LENGTH * CHARACTER_WIDTH_RATIO);
+  const oneLineSize = (box.width - 2) / (LONGEST_NAME_LENGTH * MONO_CHARACTER_WIDTH_RATIO);
   if (oneLineSize >= fontSize || box.height < MIN_TWO_LINE_HEIGHT) {
     return (
       <RollText x={x} y={y} size={Math.min(fontSize, oneLineSize)} fill={fill} isBold>

@@ -4,11 +4,11 @@ import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
 import { RADIUS } from '@/constants/layout';
+import { MONO_CHARACTER_WIDTH_RATIO } from '@/constants/typography';
 import { clamp } from '@/domain/clamp';
 import { useTheme } from '@/hooks/useTheme';
 
 import { getCenter, getColumnBox, type RollGeometry } from './geometry';
-import { CHARACTER_WIDTH_RATIO } from './RollText';
 import type { TouchStore } from './touch/touchSession';
 
 const HEIGHT = 32;
@@ -29,7 +29,7 @@ export function PreviewBubble({ geometry, touchStore }: PreviewBubbleProps): Rea
   const preview = useStore(touchStore, (state) => state.cellPreview);
   if (!preview) return null;
 
-  const width = preview.text.length * FONT_SIZE * CHARACTER_WIDTH_RATIO + 24;
+  const width = preview.text.length * FONT_SIZE * MONO_CHARACTER_WIDTH_RATIO + 24;
   const centerX = getCenter(getColumnBox(geometry, preview.stepIndex)).x;
   const left = clamp(centerX - width / 2, 0, geometry.width - width);
   const top = Math.max(preview.fingerY - FINGER_CLEARANCE - HEIGHT, MIN_TOP);

@@ -3,8 +3,7 @@ import { Text as SvgText } from 'react-native-svg';
 
 import { FONTS } from '@/constants/typography';
 
-/** Space Mono's advance width and half its capital height, as fractions of the font size. */
-export const CHARACTER_WIDTH_RATIO = 0.612;
+/** Half of Space Mono's capital height, as a fraction of the font size. */
 const BASELINE_OFFSET_RATIO = 0.35;
 
 interface RollTextProps {

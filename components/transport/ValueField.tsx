@@ -8,11 +8,15 @@ import {
   type AccessibilityActions,
   getAccessibilityActionProps,
 } from '@/components/ui/getAccessibilityActionProps';
+import { MONO_CHARACTER_WIDTH_RATIO } from '@/constants/typography';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useTheme } from '@/hooks/useTheme';
 import { playImpactHaptic } from '@/services/haptics';
 
 const DRAG_THRESHOLD = 6;
 const HOLD_MS = 450;
+const MAX_FONT_SIZE = 21;
+const HORIZONTAL_PADDING = 4;
 
 export interface ValueFieldProps {
   /** The accessibility label, and the prefix of the gestures' test ids. */
@@ -45,6 +49,13 @@ export function ValueField({
 }: ValueFieldProps): ReactElement {
   const { colors } = useTheme();
   const [isPressed, setIsPressed] = useState(false);
+  const [size, handleLayout] = useMeasuredSize();
+  // A host's tempo can be as long as "133.33".
+  const textWidth = (size?.width ?? Infinity) - 2 * HORIZONTAL_PADDING;
+  const fontSize = Math.min(
+    MAX_FONT_SIZE,
+    textWidth / (valueText.length * MONO_CHARACTER_WIDTH_RATIO),
+  );
 
   const drag = Gesture.Pan()
     .withTestId(`${label}-drag`)
@@ -86,6 +97,7 @@ export function ValueField({
       <View
         accessible
         collapsable={false}
+        onLayout={handleLayout}
         // iOS derives no adjustable trait from `role="slider"`.
         accessibilityRole="adjustable"
         aria-label={label}
@@ -102,7 +114,7 @@ export function ValueField({
           font="monoBold"
           color={isPressed ? 'tint' : 'text'}
           isFixedSize
-          style={[styles.value, valueText.length > 3 && styles.longValue]}
+          style={[styles.value, { fontSize }]}
         >
           {valueText}
         </AppText>
@@ -115,7 +127,6 @@ export function ValueField({
 }
 
 const styles = StyleSheet.create({
-  value: { fontSize: 21, lineHeight: 24 },
-  longValue: { fontSize: 13, letterSpacing: -0.9 },
+  value: { lineHeight: 24 },
   caption: { fontSize: 9.5, lineHeight: 12, letterSpacing: 0.6 },
 });

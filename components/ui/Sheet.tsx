@@ -75,7 +75,11 @@ export function Sheet({
   const swipeDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(dismiss);
 
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] });
-  const bodyStyle = [styles.body, isShort && styles.shortBody];
+  const bodyStyle = [
+    styles.body,
+    footer !== undefined && styles.bodyAboveFooter,
+    isShort && styles.shortBody,
+  ];
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.root}>
       <Animated.View
@@ -200,12 +204,13 @@ const styles = StyleSheet.create({
   },
   shortHeader: { paddingTop: SPACING.xs, paddingBottom: 0 },
   handle: { position: 'absolute', top: 6, width: 36, height: 4, borderRadius: 2 },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 6 },
   scroller: { flexGrow: 0, flexShrink: 1 },
   body: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
+  bodyAboveFooter: { paddingBottom: SPACING.md },
   shortBody: { gap: SPACING.sm, paddingBottom: SPACING.sm },
-  footer: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.xs },
-  shortFooter: { paddingBottom: SPACING.sm },
+  footer: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
+  shortFooter: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   oneRowPanel: { maxWidth: MAX_WIDTH.large, flexDirection: 'row' },
   oneRowHeader: { paddingTop: 0, paddingLeft: SPACING.sm, paddingRight: 0 },
   oneRowScroller: { flexGrow: 1, flexBasis: 0 },

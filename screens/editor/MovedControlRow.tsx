@@ -58,6 +58,7 @@ export function MovedControlRow({ name }: { readonly name: MovableControl }): Re
           label="Tap tempo"
           value={isHostControlled ? 'Set by the host' : `${bpm} BPM`}
           disabled={isLocked || isHostControlled}
+          isDimmed={isLocked}
           {...tapHandlers}
         />
       );

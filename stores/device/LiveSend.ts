@@ -67,7 +67,7 @@ export class LiveSend {
     }
   }
 
-  /** The editor does not show whether live send is on, so the user is told when it stops. */
+  /** A user who relies on live send must not miss that it has stopped. */
   private disableWithToast(detail: string): void {
     this.setEnabled(false);
     this.context.showToast({ tone: 'info', message: 'Live send is off', detail });
