@@ -54,7 +54,7 @@ function readPackageLicense(directory) {
 /** Removes hard line breaks, so that the text wraps to the screen. */
 function splitParagraphs(text) {
   return text
-    .split(/\n\s*\n/)
+    .split(/\n\s*\n|\n(?=Copyright)/)
     .map((paragraph) =>
       paragraph
         .replace(/[-=]{5,}/g, '')

@@ -10,10 +10,9 @@ import { formatPatternCount } from '@/services/device/describeFailure';
 import { omitClearedPatterns, type BankSendPlan } from '@/services/device/sendBank';
 
 import { SlotMap } from './SlotMap';
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Notice } from '../ui/Notice';
-import { Sheet } from '../ui/Sheet';
 
 export function SendBankSheet({ plan }: { readonly plan: BankSendPlan }): ReactElement {
   const { closeSheet } = useSheets();
@@ -26,30 +25,20 @@ export function SendBankSheet({ plan }: { readonly plan: BankSendPlan }): ReactE
   const hasTwoColumns = isShort && isWide && clearedCount > 0;
   const columnStyle = hasTwoColumns && styles.column;
 
-  function confirmSend(confirmedPlan: BankSendPlan): void {
+  function sendOtherPatterns(): void {
     closeSheet();
-    void sendBank(confirmedPlan);
+    void sendBank(omitClearedPatterns(plan));
   }
 
   return (
-    <Sheet
+    <ConfirmSheet
       title={`Send “${plan.bankName}”?`}
+      message={`${changedCount} of ${PATTERN_COUNT} patterns on the device will change. Its current patterns are saved on this phone first.`}
+      confirmTitle={`Send ${formatPatternCount(changedCount)}`}
+      isDestructive={otherCount === 0}
       size={hasTwoColumns ? 'large' : 'regular'}
-      footer={
-        <>
-          <Button title="Cancel" onPress={closeSheet} />
-          <Button
-            title={`Send ${formatPatternCount(changedCount)}`}
-            variant={otherCount === 0 ? 'danger' : 'primary'}
-            style={styles.confirm}
-            onPress={() => confirmSend(plan)}
-          />
-        </>
-      }
+      onConfirm={() => void sendBank(plan)}
     >
-      <AppText color="textSecondary">
-        {`${changedCount} of ${PATTERN_COUNT} patterns on the device will change. Its current patterns are saved on this phone first.`}
-      </AppText>
       <View style={[styles.details, hasTwoColumns && styles.twoColumns]}>
         {clearedCount > 0 && (
           <View style={columnStyle}>
@@ -63,7 +52,7 @@ export function SendBankSheet({ plan }: { readonly plan: BankSendPlan }): ReactE
                   title={`Send only the other ${otherCount === 1 ? 'one' : otherCount}`}
                   isCompact
                   style={styles.action}
-                  onPress={() => confirmSend(omitClearedPatterns(plan))}
+                  onPress={sendOtherPatterns}
                 />
               )}
             </Notice>
@@ -76,7 +65,7 @@ export function SendBankSheet({ plan }: { readonly plan: BankSendPlan }): ReactE
           />
         </View>
       </View>
-    </Sheet>
+    </ConfirmSheet>
   );
 }
 
@@ -85,5 +74,4 @@ const styles = StyleSheet.create({
   twoColumns: { flexDirection: 'row' },
   column: { flex: 1 },
   action: { flexGrow: 1 },
-  confirm: { flex: 1 },
 });

@@ -23,8 +23,8 @@ interface ControlBarProps {
 }
 
 function getCellStyle(name: ControlName): ViewStyle {
-  // The status pill is as wide as its text.
-  if (name === 'status') return {};
+  // The pill is as wide as its text. The minimum keeps the row still as the status changes.
+  if (name === 'status') return { minWidth: MIN_CONTROL_WIDTHS.status };
   return { flexBasis: MIN_CONTROL_WIDTHS[name], flexGrow: GROW_FACTORS[name] ?? 1, flexShrink: 1 };
 }
 

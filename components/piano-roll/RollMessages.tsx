@@ -20,7 +20,8 @@ export function RollMessages({
 }): ReactElement | null {
   const isHintDismissed = useSettingsStore((state) => state.settings.isKeyHintDismissed);
   const isSilent = useEditorStore((state) => isSilentPattern(selectPattern(state)));
-  if (isHintDismissed && !isSilent) return null;
+  const isLocked = useEditorStore((state) => state.isLocked);
+  if (isLocked || (isHintDismissed && !isSilent)) return null;
   const { x, y, width, height } = geometry.grid;
   return (
     <View style={[styles.frame, { left: x, top: y, width, height }]}>

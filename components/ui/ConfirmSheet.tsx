@@ -5,46 +5,44 @@ import { useSheets } from '@/hooks/useSheets';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { Sheet } from './Sheet';
+import { Sheet, type SheetProps } from './Sheet';
 
-interface ConfirmSheetProps {
-  readonly title: string;
+interface ConfirmSheetProps extends Pick<SheetProps, 'title' | 'size'> {
   readonly message: string;
   readonly confirmTitle: string;
   readonly isDestructive?: boolean;
   /** Called after the sheet has closed, so it can open another one. */
   readonly onConfirm: () => void;
-  readonly onCancel?: () => void;
   /** Further content below the message. */
   readonly children?: ReactNode;
 }
 
 export function ConfirmSheet({
   title,
+  size,
   message,
   confirmTitle,
   isDestructive = false,
   onConfirm,
-  onCancel,
   children,
 }: ConfirmSheetProps): ReactElement {
   const { closeSheet } = useSheets();
-  const closeWith = (callback?: () => void) => (): void => {
+  const confirm = (): void => {
     closeSheet();
-    callback?.();
+    onConfirm();
   };
   return (
     <Sheet
       title={title}
-      onDismiss={onCancel}
+      size={size}
       footer={
         <>
-          <Button title="Cancel" onPress={closeWith(onCancel)} />
+          <Button title="Cancel" onPress={closeSheet} />
           <Button
             title={confirmTitle}
             variant={isDestructive ? 'danger' : 'primary'}
             style={styles.confirm}
-            onPress={closeWith(onConfirm)}
+            onPress={confirm}
           />
         </>
       }

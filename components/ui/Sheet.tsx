@@ -29,14 +29,12 @@ const SLIDE_DISTANCE = 80;
 /** The height above the keyboard that a title, a text field and a footer need in one column. */
 const MIN_COLUMN_HEIGHT = 240;
 
-interface SheetProps {
+export interface SheetProps {
   readonly title: string;
   /** Scrolls when it does not fit. */
   readonly children: ReactNode;
   /** Buttons in a row that stays visible below the content. */
   readonly footer?: ReactNode;
-  /** Called when the user closes the sheet without choosing: close button, backdrop, swipe, Back. */
-  readonly onDismiss?: () => void;
   /** For a sheet with typed text: a tap on the backdrop then leaves it open. */
   readonly hasTextInput?: boolean;
   /** False if `children` bring their own scrolling list. */
@@ -50,7 +48,6 @@ export function Sheet({
   title,
   children,
   footer,
-  onDismiss,
   hasTextInput = false,
   isScrollable = true,
   size = 'regular',
@@ -67,12 +64,8 @@ export function Sheet({
     hasTextInput && isShort && frameSize !== null && frameSize.height < MIN_COLUMN_HEIGHT;
   useAnnouncement(title);
 
-  const dismiss = (): void => {
-    closeSheet();
-    onDismiss?.();
-  };
-  useAndroidBackButton(dismiss);
-  const swipeDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(dismiss);
+  useAndroidBackButton(closeSheet);
+  const swipeDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(closeSheet);
 
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] });
   const bodyStyle = [
@@ -89,7 +82,7 @@ export function Sheet({
           accessible={false}
           aria-hidden
           style={styles.root}
-          onPress={hasTextInput ? undefined : dismiss}
+          onPress={hasTextInput ? undefined : closeSheet}
         />
       </Animated.View>
       <View
@@ -109,7 +102,7 @@ export function Sheet({
         <Animated.View
           role="dialog"
           aria-modal
-          onAccessibilityEscape={dismiss}
+          onAccessibilityEscape={closeSheet}
           style={[
             styles.panel,
             isCentered
@@ -139,7 +132,7 @@ export function Sheet({
                   {title}
                 </AppText>
               )}
-              <IconButton icon="x" label="Close" onPress={dismiss} />
+              <IconButton icon="x" label="Close" onPress={closeSheet} />
             </View>
           </GestureDetector>
           {isScrollable ? (

@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { BankToolbar } from '@/components/bank/BankToolbar';
 import { ExportSourceLabel } from '@/components/bank/ExportSourceLabel';
 import { ScrollingPatternGrid } from '@/components/bank/ScrollingPatternGrid';
-import { TransferProgress } from '@/components/device/TransferProgress';
+import { ProgressDock } from '@/components/device/ProgressDock';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { SPACING } from '@/constants/layout';
 import { isUnusedPattern } from '@/domain/pattern';
 import { useBankListStore, useDeviceStore } from '@/hooks/useStores';
 import { findDifferingIndexes } from '@/services/files/compareBanks';
@@ -84,7 +83,7 @@ export function BankScreen(): ReactElement {
           differingIndexes={differingIndexes}
           onPatternPress={showPatternMenu}
         />
-        <View style={styles.progress}>{!isComparing && <TransferProgress />}</View>
+        {!isComparing && <ProgressDock />}
       </View>
     </Screen>
   );
@@ -92,11 +91,4 @@ export function BankScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   overview: { flex: 1 },
-  progress: {
-    position: 'absolute',
-    right: SPACING.lg,
-    bottom: SPACING.lg,
-    left: SPACING.lg,
-    pointerEvents: 'box-none',
-  },
 });

@@ -4,6 +4,7 @@ import { useCallback, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { DeviceStatusPill } from '@/components/device/DeviceStatusPill';
+import { ProgressDock } from '@/components/device/ProgressDock';
 import { SavedBankList } from '@/components/device/SavedBankList';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/layout';
@@ -13,7 +14,6 @@ import { useDeviceStore, useStores } from '@/hooks/useStores';
 import type { TabNavigation } from '@/navigation/tabs';
 
 import { DeviceControls } from './DeviceControls';
-import { ProgressDock } from './ProgressDock';
 
 export function DeviceScreen(): ReactElement {
   const navigation = useNavigation<TabNavigation>();

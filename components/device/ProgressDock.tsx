@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 
-import { TransferProgress } from '@/components/device/TransferProgress';
 import { SPACING } from '@/constants/layout';
 import { useDeviceStore } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 import { useVisibilityTransition } from '@/hooks/useVisibilityTransition';
+
+import { TransferProgress } from './TransferProgress';
 
 /** Covers the bottom of its parent with the transfer's progress. Renders nothing without one. */
 export function ProgressDock(): ReactElement | null {
