@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
@@ -26,13 +26,15 @@ export function ScrollingPatternGrid({
   const [measuredSize, handleLayout] = useMeasuredSize();
   // On a phone in portrait the root's width is exact, so the first frame needs no second render.
   const { width, height } = measuredSize ?? rootSize;
+  const [headerSize, handleHeaderLayout] = useMeasuredSize();
+  const headerHeight = header && headerSize ? headerSize.height + SPACING.lg : 0;
   return (
     <ScrollView contentContainerStyle={styles.content} onLayout={handleLayout}>
-      {header}
+      {header && <View onLayout={handleHeaderLayout}>{header}</View>}
       <PatternGrid
         {...gridProps}
         width={width - 2 * PADDING.horizontal}
-        height={height - PADDING.top - PADDING.bottom}
+        height={height - headerHeight - PADDING.top - PADDING.bottom}
       />
     </ScrollView>
   );

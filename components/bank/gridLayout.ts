@@ -9,7 +9,8 @@ export const ROW_LABEL_WIDTH = 52;
 
 const NARROW_COLUMN_COUNT = 4;
 const NARROW_TILE_HEIGHT = 60;
-const MIN_TILE_HEIGHT = TOUCH_SIZE + SPACING.sm;
+/** For a wide view too short to fit tiles of the touch size, which scrolls. */
+const SCROLLING_TILE_HEIGHT = TOUCH_SIZE + SPACING.sm;
 const MAX_TILE_ASPECT_RATIO = 1.25;
 
 export interface GridLayout {
@@ -38,6 +39,7 @@ export function getGridLayout({ width, height }: Size): GridLayout {
   return {
     hasOneRowPerSection: true,
     tileWidth,
-    tileHeight: Math.max(MIN_TILE_HEIGHT, Math.min(fittingHeight, maxHeight)),
+    tileHeight:
+      fittingHeight < TOUCH_SIZE ? SCROLLING_TILE_HEIGHT : Math.min(fittingHeight, maxHeight),
   };
 }
