@@ -1,14 +1,6 @@
 import { clamp } from './clamp';
-import { isNoteStep, type Pattern, type Pitch } from './pattern';
-import {
-  getNoteNumber,
-  getPitch,
-  MAX_OCTAVE,
-  MIN_OCTAVE,
-  OCTAVES,
-  SEMITONES_PER_OCTAVE,
-  UPPER_C_PITCH,
-} from './pitch';
+import { getPlayedNotes, type Pattern, type Pitch } from './pattern';
+import { getNoteNumber, getPitch, MAX_OCTAVE, MIN_OCTAVE, OCTAVES, UPPER_C_PITCH } from './pitch';
 
 export interface NotePosition {
   /** The row that shows the note: 0 (lower C) to 12 (upper C). */
@@ -44,7 +36,7 @@ export function getOctaveShowing(noteNumber: number, selectedOctave: number): nu
 }
 
 function getPlayedNoteNumbers(pattern: Pattern): number[] {
-  return pattern.notes.slice(0, pattern.steps).filter(isNoteStep).map(getNoteNumber);
+  return getPlayedNotes(pattern).map(getNoteNumber);
 }
 
 export function countNotesInOctave(pattern: Pattern, octave: number): number {
@@ -54,11 +46,8 @@ export function countNotesInOctave(pattern: Pattern, octave: number): number {
 /** Returns the octave whose 13 rows show the most played notes; octave 0 wins a draw. */
 export function findFullestOctave(pattern: Pattern): number {
   const noteNumbers = getPlayedNoteNumbers(pattern);
-  const countVisibleNotes = (octave: number): number => {
-    const lowest = getNoteNumber({ pitch: 0, octave });
-    return noteNumbers.filter((note) => note >= lowest && note <= lowest + SEMITONES_PER_OCTAVE)
-      .length;
-  };
+  const countVisibleNotes = (octave: number): number =>
+    noteNumbers.filter((note) => getNotePosition(note, octave).octaveDistance === 0).length;
   return OCTAVES.reduce<number>(
     (fullest, octave) =>
       countVisibleNotes(octave) > countVisibleNotes(fullest) ? octave : fullest,

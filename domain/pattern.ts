@@ -5,7 +5,7 @@ export const DEFAULT_TEMPO = 120;
 export const GROUP_NAMES = ['I', 'II', 'III', 'IV'] as const;
 export const SECTIONS = ['A', 'B'] as const;
 export const SLOTS_PER_SECTION = 8;
-const SLOTS_PER_GROUP = SLOTS_PER_SECTION * SECTIONS.length;
+export const SLOTS_PER_GROUP = SLOTS_PER_SECTION * SECTIONS.length;
 
 export type Section = (typeof SECTIONS)[number];
 
@@ -116,9 +116,14 @@ export function isUnusedPattern(pattern: Pattern): boolean {
   return isClearedPattern(pattern) || !pattern.notes.some(isNoteStep);
 }
 
+/** Returns the played steps that start a note. */
+export function getPlayedNotes(pattern: Pattern): Step[] {
+  return pattern.notes.slice(0, pattern.steps).filter(isNoteStep);
+}
+
 /** True if no played step starts a note. */
 export function isSilentPattern(pattern: Pattern): boolean {
-  return !pattern.notes.slice(0, pattern.steps).some(isNoteStep);
+  return getPlayedNotes(pattern).length === 0;
 }
 
 /**

@@ -48,7 +48,12 @@ export function formatNoteName(noteNumber: number): string {
   return `${getPitchClassName(noteNumber)}${getOctaveNumber(noteNumber)}`;
 }
 
+/** Returns for example "D sharp", for screen readers. */
+export function getSpokenPitchClassName(pitch: number): string {
+  return getPitchClassName(pitch).replace('#', ' sharp');
+}
+
 /** Returns for example "D sharp 2", for screen readers. */
 export function formatSpokenNoteName(noteNumber: number): string {
-  return `${getPitchClassName(noteNumber).replace('#', ' sharp')} ${getOctaveNumber(noteNumber)}`;
+  return `${getSpokenPitchClassName(noteNumber)} ${getOctaveNumber(noteNumber)}`;
 }

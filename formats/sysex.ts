@@ -1,4 +1,4 @@
-import { PATTERN_COUNT } from '@/domain/pattern';
+import { PATTERN_COUNT, SLOTS_PER_GROUP } from '@/domain/pattern';
 
 import { findBlockFault } from './patternBlock';
 
@@ -26,7 +26,6 @@ const REPLY_COMMANDS = {
   pattern: 0x78,
 } as const;
 
-const SLOTS_PER_GROUP = 16;
 const ADDRESS_LENGTH = 2;
 
 const CONFIGURATION_LENGTH = 10;

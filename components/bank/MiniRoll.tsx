@@ -4,6 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { ROLL_COLORS } from '@/constants/colors';
 import {
   getNoteLength,
+  getPlayedNotes,
   isClearedPattern,
   isNoteStep,
   MAX_STEP_COUNT,
@@ -25,7 +26,7 @@ function buildNotePaths({ pattern, width, height, noteHeight }: Required<MiniRol
   accentPath: string;
 } {
   const steps = pattern.notes.slice(0, pattern.steps);
-  const noteNumbers = steps.filter(isNoteStep).map(getNoteNumber);
+  const noteNumbers = getPlayedNotes(pattern).map(getNoteNumber);
   const lowest = Math.min(...noteNumbers);
   const span = Math.max(Math.max(...noteNumbers) - lowest, SEMITONES_PER_OCTAVE);
   const stepWidth = width / MAX_STEP_COUNT;

@@ -1,21 +1,18 @@
+import { formatCount } from '@/domain/formatCount';
 import {
+  getPlayedNotes,
   isClearedPattern,
-  isNoteStep,
   isSilentPattern,
   MAX_STEP_COUNT,
   type Pattern,
 } from '@/domain/pattern';
-
-function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 /** Returns for example "9 notes, 12 triplet steps". */
 export function describePattern(pattern: Pattern): string {
   const stepsText = formatCount(pattern.steps, pattern.triplet ? 'triplet step' : 'step');
   if (isClearedPattern(pattern)) return `Cleared, ${stepsText}`;
   if (isSilentPattern(pattern)) return `Silent, ${stepsText}`;
-  const noteCount = pattern.notes.slice(0, pattern.steps).filter(isNoteStep).length;
+  const noteCount = getPlayedNotes(pattern).length;
   return `${formatCount(noteCount, 'note')}, ${stepsText}`;
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useDeviceStore, useEditorStore, useSettingsStore } from '@/hooks/useStores';
+import { useSetting } from '@/hooks/useSetting';
+import { useDeviceStore, useEditorStore } from '@/hooks/useStores';
 import { playSelectionHaptic } from '@/services/haptics';
 
 import { ToolButton, type ToolButtonProps } from './ToolButton';
@@ -59,27 +60,25 @@ export function SendButton({ onPress }: { readonly onPress: () => void }): React
 }
 
 export function AdvanceSwitch(): ReactElement {
-  const isOn = useSettingsStore((state) => state.settings.isAdvanceEnabled);
-  const updateSettings = useSettingsStore((state) => state.updateSettings);
+  const [isOn, setIsOn] = useSetting('isAdvanceEnabled');
   return (
     <ToolButton
       title="Advance"
       icon={isOn ? 'chevrons-right' : 'map-pin'}
       isOn={isOn}
-      onPress={() => updateSettings({ isAdvanceEnabled: !isOn })}
+      onPress={() => setIsOn(!isOn)}
     />
   );
 }
 
 export function MonitorSwitch(): ReactElement {
-  const isOn = useSettingsStore((state) => state.settings.isMonitorEnabled);
-  const updateSettings = useSettingsStore((state) => state.updateSettings);
+  const [isOn, setIsOn] = useSetting('isMonitorEnabled');
   return (
     <ToolButton
       title="Monitor"
       icon={isOn ? 'headphones' : 'volume-x'}
       isOn={isOn}
-      onPress={() => updateSettings({ isMonitorEnabled: !isOn })}
+      onPress={() => setIsOn(!isOn)}
     />
   );
 }

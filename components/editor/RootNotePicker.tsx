@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { ROLL_COLORS } from '@/constants/colors';
 import { RADIUS, TOUCH_SIZE } from '@/constants/layout';
-import { getPitchClassName, isSharp } from '@/domain/pitch';
+import { getPitchClassName, getSpokenPitchClassName, isSharp } from '@/domain/pitch';
 import { playSelectionHaptic } from '@/services/haptics';
 
 const WHITE_PITCHES = [0, 2, 4, 5, 7, 9, 11];
@@ -27,7 +27,7 @@ export function RootNotePicker({ root, onRootChange }: RootNotePickerProps): Rea
       <Touchable
         key={pitch}
         role="radio"
-        label={`Root ${getPitchClassName(pitch).replace('#', ' sharp')}`}
+        label={`Root ${getSpokenPitchClassName(pitch)}`}
         aria-checked={isSelected}
         style={[
           styles.touchArea,

@@ -5,6 +5,7 @@ import {
   type AccessibilityActions,
   getAccessibilityActionProps,
 } from '@/components/ui/getAccessibilityActionProps';
+import { formatCount } from '@/domain/formatCount';
 import { countNotesInOctave } from '@/domain/octaveView';
 import { formatSpokenNoteName, getNoteNumber, isNoteInRange } from '@/domain/pitch';
 import { useEditorStore, useStores } from '@/hooks/useStores';
@@ -50,7 +51,7 @@ function OctaveElement({ octave, box }: { octave: number; box: Box }): ReactElem
   return (
     <ActionElement
       testID={`octave-row-${octave}`}
-      label={`Octave ${formatOctave(octave)}, ${noteName}, ${noteCount} ${noteCount === 1 ? 'note' : 'notes'}`}
+      label={`Octave ${formatOctave(octave)}, ${noteName}, ${formatCount(noteCount, 'note')}`}
       box={box}
       isSelected={isSelected}
       actions={{

@@ -5,10 +5,10 @@ import { AppText } from '@/components/ui/AppText';
 import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedControl';
 import { SPACING } from '@/constants/layout';
 import type { ThemeMode } from '@/domain/settings';
+import { useSetting } from '@/hooks/useSetting';
 
 import { BackgroundPicker } from './BackgroundPicker';
 import { SettingsSection } from './SettingsSection';
-import { useSetting } from './useSetting';
 
 const THEME_OPTIONS: readonly SegmentOption<ThemeMode>[] = [
   { value: 'dark', title: 'Dark' },

@@ -6,9 +6,9 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SliderRow } from '@/components/ui/SliderRow';
 import { SPACING } from '@/constants/layout';
 import { KEY_LAYOUTS, MONITOR_MS_RANGE } from '@/domain/settings';
+import { useSetting } from '@/hooks/useSetting';
 
 import { SettingsSection } from './SettingsSection';
-import { useSetting } from './useSetting';
 
 const MONITOR_STEP_MS = 10;
 const KEY_LAYOUT_OPTIONS = KEY_LAYOUTS.map((value) => ({ value, title: value.toUpperCase() }));

@@ -5,11 +5,11 @@ import { SliderRow } from '@/components/ui/SliderRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { ACCENT_VELOCITY } from '@/domain/compilePattern';
 import { MIDI_CHANNEL_RANGE, UNACCENTED_VELOCITY_RANGE } from '@/domain/settings';
+import { useSetting } from '@/hooks/useSetting';
 import { useDeviceStore, useSettingsStore } from '@/hooks/useStores';
 
 import { SettingsSection } from './SettingsSection';
 import { Stepper } from './Stepper';
-import { useSetting } from './useSetting';
 
 export function MidiSection(): ReactElement {
   const updateSettings = useSettingsStore((state) => state.updateSettings);

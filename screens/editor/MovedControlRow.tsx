@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import type { MovableControl } from '@/components/editor/editorLayout';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useSetting } from '@/hooks/useSetting';
 import { useSheets } from '@/hooks/useSheets';
-import { useEditorStore, useSettingsStore, useStores, useTransportStore } from '@/hooks/useStores';
+import { useEditorStore, useStores, useTransportStore } from '@/hooks/useStores';
 import { useTapTempo } from '@/hooks/useTapTempo';
 
 import { RandomSheet } from './RandomSheet';
@@ -15,7 +16,8 @@ export function MovedControlRow({ name }: { readonly name: MovableControl }): Re
   const editor = useStores().editorStore.getState();
   const isLocked = useEditorStore((state) => state.isLocked);
   const canRedo = useEditorStore((state) => state.history.redoEntries.length > 0);
-  const { settings, updateSettings } = useSettingsStore((state) => state);
+  const [isMonitorEnabled, setMonitorEnabled] = useSetting('isMonitorEnabled');
+  const [isAdvanceEnabled, setAdvanceEnabled] = useSetting('isAdvanceEnabled');
   const bpm = useTransportStore((state) => state.bpm);
   const isHostControlled = useTransportStore((state) => state.clockSource === 'host');
   const tapHandlers = useTapTempo();
@@ -67,8 +69,8 @@ export function MovedControlRow({ name }: { readonly name: MovableControl }): Re
         <SwitchRow
           icon="headphones"
           title="Monitor"
-          value={settings.isMonitorEnabled}
-          onValueChange={(isMonitorEnabled) => updateSettings({ isMonitorEnabled })}
+          value={isMonitorEnabled}
+          onValueChange={setMonitorEnabled}
         />
       );
     case 'advance':
@@ -76,8 +78,8 @@ export function MovedControlRow({ name }: { readonly name: MovableControl }): Re
         <SwitchRow
           icon="chevrons-right"
           title="Advance"
-          value={settings.isAdvanceEnabled}
-          onValueChange={(isAdvanceEnabled) => updateSettings({ isAdvanceEnabled })}
+          value={isAdvanceEnabled}
+          onValueChange={setAdvanceEnabled}
         />
       );
   }

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { Stepper } from '@/components/settings/Stepper';
-import { useSetting } from '@/components/settings/useSetting';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { SliderRow } from '@/components/ui/SliderRow';
 import { ACCENT_VELOCITY, getDeviceVelocity } from '@/domain/compilePattern';
 import { MIDI_CHANNEL_RANGE, UNACCENTED_VELOCITY_RANGE } from '@/domain/settings';
+import { useSetting } from '@/hooks/useSetting';
 import { useDeviceStore } from '@/hooks/useStores';
 import type { DeviceIdentity } from '@/services/device/identifyDevice';
 

@@ -1,3 +1,4 @@
+import { formatCount } from '@/domain/formatCount';
 import { formatPatternAddress } from '@/domain/pattern';
 
 import {
@@ -64,7 +65,7 @@ export function describeFailure(error: unknown, writeLog?: WriteLog): FailureTex
 
 /** Returns for example "1 pattern" or "4 patterns". */
 export function formatPatternCount(patternCount: number): string {
-  return patternCount === 1 ? '1 pattern' : `${patternCount} patterns`;
+  return formatCount(patternCount, 'pattern');
 }
 
 function getCause(error: unknown): Cause {

@@ -1,5 +1,6 @@
 import type { Settings } from '@/domain/settings';
-import { useSettingsStore } from '@/hooks/useStores';
+
+import { useSettingsStore } from './useStores';
 
 /** Returns one setting and its setter. A change of any other setting causes no render. */
 export function useSetting<Name extends keyof Settings>(
