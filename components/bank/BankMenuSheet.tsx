@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { ActionRow } from '@/components/ui/ActionRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDeviceStore } from '@/hooks/useStores';
-
-import { ActionRow } from './ActionRow';
 
 interface BankMenuSheetProps {
   readonly bankName: string;

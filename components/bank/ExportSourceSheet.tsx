@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { ActionRow } from '@/components/ui/ActionRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Sheet } from '@/components/ui/Sheet';
 
-import { ActionRow } from './ActionRow';
 import { EXPORT_SOURCE_NAMES, type ExportSource } from './exportSource';
 
 interface ExportSourceSheetProps {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ActionRow } from '@/components/ui/ActionRow';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -13,7 +14,6 @@ import { useRootSize } from '@/hooks/useRootSize';
 import { useSheets } from '@/hooks/useSheets';
 import { useDeviceStore } from '@/hooks/useStores';
 
-import { ActionRow } from './ActionRow';
 import { describePattern } from './describePattern';
 import type { ExportSource } from './exportSource';
 import { MiniRoll } from './MiniRoll';

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { type StoreApi, useStore } from 'zustand';
 
 import type { EditorLayout } from '@/components/editor/editorLayout';
+import { ActionRow } from '@/components/ui/ActionRow';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -77,18 +78,10 @@ export function EditorMenuSheet({ layoutStore, extraItems }: EditorMenuSheetProp
 }
 
 function MenuGroup({ items }: { readonly items: readonly EditorMenuItem[] }): ReactElement {
-  const { closeSheet } = useSheets();
   return (
     <ListGroup>
-      {items.map(({ onPress, ...rowProps }) => (
-        <ListRow
-          key={rowProps.title}
-          {...rowProps}
-          onPress={() => {
-            closeSheet();
-            onPress();
-          }}
-        />
+      {items.map((item) => (
+        <ActionRow key={item.title} {...item} />
       ))}
     </ListGroup>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { MovableControl } from '@/components/editor/editorLayout';
+import { ActionRow } from '@/components/ui/ActionRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useSetting } from '@/hooks/useSetting';
@@ -12,7 +13,7 @@ import { RandomSheet } from './RandomSheet';
 
 /** The menu's row for a control that does not fit into the editor's current size. */
 export function MovedControlRow({ name }: { readonly name: MovableControl }): ReactElement {
-  const { showSheet, closeSheet } = useSheets();
+  const { showSheet } = useSheets();
   const editor = useStores().editorStore.getState();
   const isLocked = useEditorStore((state) => state.isLocked);
   const canRedo = useEditorStore((state) => state.history.redoEntries.length > 0);
@@ -22,34 +23,29 @@ export function MovedControlRow({ name }: { readonly name: MovableControl }): Re
   const isHostControlled = useTransportStore((state) => state.clockSource === 'host');
   const tapHandlers = useTapTempo();
 
-  const getEditProps = (edit: () => void): { disabled: boolean; onPress: () => void } => ({
-    disabled: isLocked,
-    onPress: () => {
-      closeSheet();
-      edit();
-    },
-  });
-
   switch (name) {
     case 'random':
       return (
-        <ListRow
+        <ActionRow
           icon="shuffle"
           title="Random"
-          {...getEditProps(() => showSheet(<RandomSheet />))}
+          disabled={isLocked}
+          onPress={() => showSheet(<RandomSheet />)}
         />
       );
     case 'clear':
-      return <ListRow icon="trash-2" title="Clear" {...getEditProps(editor.clearPattern)} />;
+      return (
+        <ActionRow icon="trash-2" title="Clear" disabled={isLocked} onPress={editor.clearPattern} />
+      );
     case 'tie':
-      return <ListRow icon="link" title="Tie" {...getEditProps(editor.enterTie)} />;
+      return <ActionRow icon="link" title="Tie" disabled={isLocked} onPress={editor.enterTie} />;
     case 'redo':
       return (
-        <ListRow
+        <ActionRow
           icon="rotate-cw"
           title="Redo"
-          {...getEditProps(editor.redo)}
           disabled={isLocked || !canRedo}
+          onPress={editor.redo}
         />
       );
     case 'tap':

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { useSheets } from '@/hooks/useSheets';
+
+import { ListRow, type ListRowProps } from './ListRow';
 
 interface ActionRowProps extends ListRowProps {
   /** Called after the sheet has closed, so it can open another one. */
